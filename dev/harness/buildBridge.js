@@ -1,0 +1,24 @@
+const {execFileSync} = require('node:child_process');
+const path = require('node:path');
+
+const projectDirectory = path.resolve(__dirname, '../..');
+
+/** Builds the web console, then the server binary that embeds it, into build/. */
+module.exports = function buildBridge() {
+  const options = {cwd: projectDirectory, stdio: 'inherit'};
+  execFileSync('npm', ['run', '--silent', 'build:web'], options);
+  execFileSync(
+    'go',
+    [
+      '-C',
+      'server',
+      'build',
+      '-tags',
+      'nomsgpack',
+      '-o',
+      '../build/',
+      './cmd/longthrow-server',
+    ],
+    options,
+  );
+};

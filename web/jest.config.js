@@ -1,0 +1,6 @@
+module.exports = {
+  displayName: 'web',
+  rootDir: '..',
+  testEnvironment: 'jsdom',
+  testMatch: ['<rootDir>/web/src/**/*.test.{js,jsx}'],
+};
