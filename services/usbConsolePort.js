@@ -66,12 +66,15 @@ export function createUsbConsolePort(usbMidi) {
     publishState();
   }
 
+  /** Listeners run before the new state is published, which may cause a reopen. */
   function dropConnection() {
     const wasOpen = connection.isOpen;
-    close();
+    connection = null;
+    usbMidi.close();
     if (wasOpen) {
       [...detachListeners].forEach(listener => listener());
     }
+    publishState();
   }
 
   async function open() {
