@@ -1,0 +1,35 @@
+import usbOffIcon from '@material-design-icons/svg/filled/usb_off.svg?raw';
+import wifiOffIcon from '@material-design-icons/svg/filled/wifi_off.svg?raw';
+import {useTranslation} from 'react-i18next';
+import useSessionStore from '../store/useSessionStore';
+import classNames from '../utils/classNames';
+import styles from './ConnectionBanner.module.css';
+import Icon from './Icon';
+
+function selectProblem({isReconnecting, status}) {
+  if (isReconnecting) {
+    return 'reconnecting';
+  }
+  return status?.consoleState === 'disconnected' ? 'consoleDisconnected' : null;
+}
+
+/** Says that the link to the bridge or the console is lost. It floats, so it moves no control. */
+export default function ConnectionBanner() {
+  const {t} = useTranslation();
+  const problem = useSessionStore(selectProblem);
+  if (!problem) {
+    return null;
+  }
+  return (
+    <div role="alert" className={classNames(styles.banner, styles[problem])}>
+      <Icon
+        svg={problem === 'reconnecting' ? wifiOffIcon : usbOffIcon}
+        size={22}
+      />
+      <p>
+        <strong>{t(`connection.${problem}`)}</strong>
+        <span className={styles.hint}>{t(`connection.${problem}Hint`)}</span>
+      </p>
+    </div>
+  );
+}

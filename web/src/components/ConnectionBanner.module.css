@@ -1,0 +1,37 @@
+.banner {
+  position: fixed;
+  z-index: 30;
+  top: max(6px, env(safe-area-inset-top));
+  right: max(8px, env(safe-area-inset-right));
+  display: grid;
+  grid-template-columns: auto 1fr;
+  align-items: center;
+  gap: 10px;
+  min-width: 270px;
+  min-height: var(--touch-size);
+  padding: 2px 14px;
+  border-radius: var(--radius);
+  color: var(--color-recess);
+  font-size: 0.875rem;
+  line-height: 1.2;
+  pointer-events: none;
+}
+
+.reconnecting {
+  background: var(--color-warning);
+}
+
+.consoleDisconnected {
+  background: var(--color-danger-text);
+}
+
+.hint {
+  display: block;
+  font-size: 0.75rem;
+}
+
+@media (max-width: 599px) {
+  .banner {
+    left: 8px;
+  }
+}

@@ -1,0 +1,19 @@
+import styles from './Digits.module.css';
+
+/** Shows a changing number with each digit in a fixed-width cell, which Raleway lacks. */
+export default function Digits({children, className}) {
+  const parts = String(children).split(/(\d)/);
+  return (
+    <span className={className}>
+      {parts.map((part, index) =>
+        index % 2 === 1 ? (
+          <span key={index} className={styles.digit}>
+            {part}
+          </span>
+        ) : (
+          part
+        ),
+      )}
+    </span>
+  );
+}

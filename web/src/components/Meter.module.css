@@ -1,0 +1,9 @@
+.meter {
+  display: block;
+  width: 100%;
+  height: 100%;
+}
+
+.stale {
+  opacity: 0.35;
+}

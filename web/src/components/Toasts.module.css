@@ -1,0 +1,13 @@
+.toasts {
+  position: fixed;
+  z-index: 40;
+  right: 12px;
+  bottom: calc(72px + env(safe-area-inset-bottom));
+  left: 12px;
+  display: grid;
+  grid-template-columns: minmax(0, max-content);
+  justify-content: center;
+  max-width: 480px;
+  margin: 0 auto;
+  pointer-events: none;
+}

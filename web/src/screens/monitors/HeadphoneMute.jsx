@@ -1,0 +1,4 @@
+/** Mutes all headphones in one tap. */
+export default function HeadphoneMute() {
+  return null;
+}

@@ -1,0 +1,4 @@
+/** The musician's screens. */
+export default function Musician() {
+  return null;
+}

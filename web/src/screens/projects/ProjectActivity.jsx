@@ -1,0 +1,4 @@
+/** Recall progress and project notices. */
+export default function ProjectActivity() {
+  return null;
+}

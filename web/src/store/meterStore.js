@@ -1,0 +1,98 @@
+import {advanceBar, createBar, feedBar} from '../utils/meterBallistics';
+
+// Meters bypass React: one animation loop advances them and calls their listeners.
+
+const STALE_AFTER_MS = 700;
+const CLIP_LEVEL_DB = 0;
+const STEREO_SECTIONS = ['fxReturns', 'master'];
+
+/** channelId -> `{bars, isClipped, isStale, updatedAt, listeners}` */
+const meters = new Map();
+let isAnimating = false;
+let previousFrameTime = 0;
+
+function getMeter(channelId) {
+  if (!meters.has(channelId)) {
+    const isStereo = STEREO_SECTIONS.includes(channelId.split('.')[0]);
+    meters.set(channelId, {
+      bars: isStereo ? [createBar(), createBar()] : [createBar()],
+      isClipped: false,
+      isStale: true,
+      updatedAt: 0,
+      listeners: new Set(),
+    });
+  }
+  return meters.get(channelId);
+}
+
+function notifyMeter(meter) {
+  meter.listeners.forEach(listener => listener(meter));
+}
+
+function animateMeters() {
+  const now = performance.now();
+  isAnimating = false;
+  meters.forEach(meter => {
+    if (!meter.isStale) {
+      meter.isStale = now - meter.updatedAt > STALE_AFTER_MS;
+      meter.bars.forEach(bar => advanceBar(bar, now - previousFrameTime));
+      notifyMeter(meter);
+      isAnimating = true;
+    }
+  });
+  previousFrameTime = now;
+  if (isAnimating) {
+    requestAnimationFrame(animateMeters);
+  }
+}
+
+function feedMeter(channelId, levelsDb) {
+  const meter = getMeter(channelId);
+  if (meter.isStale) {
+    meter.bars = meter.bars.map(createBar);
+  }
+  meter.bars.forEach((bar, index) =>
+    feedBar(bar, levelsDb[index] ?? -Infinity),
+  );
+  meter.isClipped =
+    meter.isClipped || levelsDb.some(levelDb => levelDb >= CLIP_LEVEL_DB);
+  meter.isStale = false;
+  meter.updatedAt = performance.now();
+}
+
+/** Applies a `meter` event. */
+export function applyMeterFrame({section, levels, master}) {
+  const barCount = STEREO_SECTIONS.includes(section) ? 2 : 1;
+  for (let index = 0; index < (levels?.length ?? 0); index += barCount) {
+    feedMeter(
+      `${section}.${index / barCount + 1}`,
+      levels.slice(index, index + barCount),
+    );
+  }
+  if (master) {
+    feedMeter('master', master);
+  }
+  if (!isAnimating) {
+    isAnimating = true;
+    previousFrameTime = performance.now();
+    requestAnimationFrame(animateMeters);
+  }
+}
+
+/**
+ * Calls `listener({bars: [{levelDb, peakDb}], isClipped, isStale})` now, and on
+ * every animation frame while the channel is metered. Returns the unsubscribe function.
+ */
+export function subscribeToMeter(channelId, listener) {
+  const meter = getMeter(channelId);
+  meter.listeners.add(listener);
+  listener(meter);
+  return () => meter.listeners.delete(listener);
+}
+
+/** Resets a channel's latched clip indicator. */
+export function clearClip(channelId) {
+  const meter = getMeter(channelId);
+  meter.isClipped = false;
+  notifyMeter(meter);
+}

@@ -1,0 +1,52 @@
+import react from '@vitejs/plugin-react';
+import {readdir, readFile, rm, writeFile} from 'node:fs/promises';
+import path from 'node:path';
+import {gzipSync} from 'node:zlib';
+import {defineConfig} from 'vite';
+
+const OUTPUT_DIRECTORY = path.join(
+  import.meta.dirname,
+  '../server/internal/webui/dist',
+);
+const COMPRESSIBLE_FILE = /\.(css|html|js|json|svg)$/;
+const serverUrl = process.env.LONGTHROW_SERVER_URL ?? 'http://127.0.0.1:8080';
+
+/**
+ * Prepares the output for the server's `go:embed`: replaces each compressible
+ * file with NAME.gz, and restores the .gitkeep that lets Go build without it.
+ */
+function precompressOutput() {
+  return {
+    name: 'precompress-output',
+    apply: 'build',
+    async writeBundle({dir}) {
+      const names = await readdir(dir, {recursive: true});
+      for (const name of names.filter(entry => COMPRESSIBLE_FILE.test(entry))) {
+        const file = path.join(dir, name);
+        await writeFile(
+          `${file}.gz`,
+          gzipSync(await readFile(file), {level: 9}),
+        );
+        await rm(file);
+      }
+      await writeFile(path.join(dir, '.gitkeep'), '');
+    },
+  };
+}
+
+export default defineConfig({
+  plugins: [react(), precompressOutput()],
+  build: {
+    target: ['es2018', 'chrome80', 'safari13'],
+    outDir: OUTPUT_DIRECTORY,
+    emptyOutDir: true,
+    assetsInlineLimit: 0,
+  },
+  server: {
+    // The server compares Origin with Host, so the proxy keeps the Host header.
+    proxy: {
+      '/socket.io': {target: serverUrl, ws: true, changeOrigin: false},
+      '/api': {target: serverUrl, changeOrigin: false},
+    },
+  },
+});
