@@ -3,8 +3,14 @@ const path = require('node:path');
 
 const projectDirectory = path.resolve(__dirname, '../..');
 
-/** Builds the web console, then the server binary that embeds it, into build/. */
+/**
+ * Builds the web console, then the server binary that embeds it, into build/.
+ * With LONGTHROW_SKIP_BUILD set, the previous build is used.
+ */
 module.exports = function buildBridge() {
+  if (process.env.LONGTHROW_SKIP_BUILD) {
+    return;
+  }
   const options = {cwd: projectDirectory, stdio: 'inherit'};
   execFileSync('npm', ['run', '--silent', 'build:web'], options);
   execFileSync(

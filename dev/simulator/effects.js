@@ -20,7 +20,7 @@ function getPresetValue([, min, max, baseValue], variation) {
   return isVaried ? Math.max(baseValue - (variation % 7), min) : baseValue;
 }
 
-/** The effect processors. A parameter's name is its index in the algorithm. */
+/** The effect processors. A parameter's name is its index; a null row is reserved. */
 class Effects {
   constructor(device) {
     this.device = device;
@@ -78,7 +78,7 @@ class Effects {
       return undefined;
     }
     const {parameters, delayLimit} = algorithms[getValue('algorithm')];
-    if (name >= parameters.length) {
+    if (!parameters[name]) {
       return 'reservedByte';
     }
     const [, min, max] = parameters[name];

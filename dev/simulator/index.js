@@ -7,38 +7,8 @@ const {
   VIOLATIONS,
 } = require('./constants');
 const {models} = require('./models');
-const {Panel} = require('./panel');
+const {resolveOptions} = require('./options');
 const {SimulatedPort} = require('./port');
-
-const DEFAULT_OPTIONS = {
-  /** A key of `models`. */
-  model: 'vs-2480',
-  /** Installed effect processors, capped at the model's maximum. */
-  effectCount: 4,
-  /** Whether absent processors answer a request instead of staying silent. */
-  absentEffectsAnswer: false,
-  /** Whether the MIDI and sync settings are as from the factory: nothing is sent. */
-  hasFactorySettings: false,
-  /** The wire value, 0 to 31. */
-  deviceId: 0x10,
-  /** Whether a 3-byte model is set to its predecessor's model ID. */
-  usesCompatibilityId: false,
-  /** Two bytes that replace the family code in the identity reply. */
-  familyCode: null,
-  /** The delay after which an accepted DT1 is sent back; null for no echo. */
-  echoDelayMs: null,
-  /** The probabilities, per message and direction, and the seed that draws them. */
-  lossRate: 0,
-  corruptionRate: 0,
-  seed: 1,
-  /** '24', '25', '29D', '29N' or '30'. */
-  frameRate: '30',
-  sampleRate: 44100,
-  /** Whether MMC locate times include the sync offset, as MTC does. */
-  locateIncludesSyncOffset: true,
-  songName: 'InitProject',
-  createdAt: '2024-03-01T19:30:00Z',
-};
 
 function isMatch(object, filter) {
   return Object.entries(filter).every(([key, value]) => object[key] === value);
@@ -55,11 +25,11 @@ function isMatch(object, filter) {
  * count of each outcome. `panel` acts as a person at the console.
  */
 class Simulator extends SimulatedPort {
-  constructor(model, options) {
-    super(model, options);
-    this.model = model;
-    this.options = options;
-    this.panel = new Panel(this.device);
+  /** Moves the MIDI cables to another console; the interface stays attached. */
+  swapConsole(overrides) {
+    this.device.halt();
+    this.fromConsole.clear();
+    this.connectConsole(resolveOptions(overrides));
   }
 
   hasParameter(section, number, name) {
@@ -175,22 +145,9 @@ class Simulator extends SimulatedPort {
   }
 }
 
-/** Returns a simulator; `overrides` replaces entries of DEFAULT_OPTIONS. */
+/** Returns a simulator; `overrides` replaces the defaults in options.js. */
 function createSimulator(overrides = {}) {
-  const unknownName = Object.keys(overrides).find(
-    name => !(name in DEFAULT_OPTIONS),
-  );
-  if (unknownName) {
-    throw new Error(`createSimulator: unknown option ${unknownName}`);
-  }
-  const options = {...DEFAULT_OPTIONS, ...overrides};
-  const model = models[options.model];
-  if (!model) {
-    throw new Error(
-      `createSimulator: model is ${options.model}, expected one of ${Object.keys(models).join(', ')}`,
-    );
-  }
-  return new Simulator(model, options);
+  return new Simulator(resolveOptions(overrides));
 }
 
 module.exports = {SILENT_LEVEL, UNASSIGNED, createSimulator, models};

@@ -2,6 +2,8 @@ const {SYSEX_START, formatHex, splitMessages} = require('./codec');
 const {OUTCOMES} = require('./constants');
 const {Device, getMessageKind} = require('./device');
 const {Faults} = require('./faults');
+const {models} = require('./models');
+const {Panel} = require('./panel');
 const {BYTE_TIME_MS, Wire} = require('./wire');
 
 const MIN_SYSEX_INTERVAL_MS = 25;
@@ -11,10 +13,8 @@ const MAX_LOG_LENGTH = 100000;
 
 /** The ConsolePort: a USB-MIDI interface, its two cables and the console. */
 class SimulatedPort {
-  constructor(model, options) {
-    this.device = new Device(model, options, (bytes, queueName) =>
-      this.transmit(bytes, queueName),
-    );
+  constructor(options) {
+    this.connectConsole(options);
     this.faults = new Faults(options);
     this.toConsole = new Wire(entry => this.receive(entry));
     this.fromConsole = new Wire(({bytes}) =>
@@ -32,6 +32,15 @@ class SimulatedPort {
     this.inputIdleAt = 0;
     this.lastSysExEndAt = -Infinity;
     this.clearLog();
+  }
+
+  connectConsole(options) {
+    this.options = options;
+    this.model = models[options.model];
+    this.device = new Device(this.model, options, (bytes, queueName) =>
+      this.transmit(bytes, queueName),
+    );
+    this.panel = new Panel(this.device);
   }
 
   async open() {
