@@ -4,7 +4,7 @@ const {
   BROWSER_HOST,
   VIEWPORTS,
   getBrowserOrigin,
-  joinConsole,
+  openEngineerScreen,
 } = require('../dev/harness/browser');
 
 const NETWORK_PROTOCOLS = ['http:', 'https:', 'ws:', 'wss:'];
@@ -78,28 +78,24 @@ const test = baseTest.extend({
     await Promise.all(contexts.map(context => context.close()));
   },
 
-  /** `openEngineer({path, ...contextOptions})` returns a joined engineer's page. */
-  async openEngineer({openPage, bridge, baseURL}, provide) {
+  /** `openEngineer({path, ...contextOptions})` returns an engineer's page, by default Mixer. */
+  async openEngineer({openPage, bridge}, provide) {
     await provide(async ({path, ...contextOptions} = {}) => {
       const page = await openPage(contextOptions);
-      const {pin} = bridge;
-      await joinConsole(page, {origin: baseURL, role: 'engineer', pin});
-      if (path) {
-        await page.goto(path);
-      }
+      await openEngineerScreen(page, bridge, path);
       return page;
     });
   },
 
-  /** `openMusician(contextOptions)` returns a phone that has chosen Musician. */
-  async openMusician({openPage, baseURL}, provide) {
-    await provide(async contextOptions => {
+  /** `openMusician({path, ...contextOptions})` returns a musician's phone. */
+  async openMusician({openPage}, provide) {
+    await provide(async ({path = '/monitor', ...contextOptions} = {}) => {
       const page = await openPage({
         viewport: VIEWPORTS.phonePortrait,
         hasTouch: true,
         ...contextOptions,
       });
-      await joinConsole(page, {origin: baseURL, role: 'musician'});
+      await page.goto(path);
       return page;
     });
   },

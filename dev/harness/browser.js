@@ -3,6 +3,7 @@ const path = require('node:path');
 
 /** Browsers treat 127.0.0.1 as secure, which would hide what a LAN address lacks. */
 const BROWSER_HOST = 'bridge.local';
+const ENGINEER_TOKEN_KEY = 'longthrow.token.engineer';
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** The screen sizes that the web console is designed for. */
@@ -45,16 +46,18 @@ function getBrowserOrigin(port) {
   return `http://${BROWSER_HOST}:${port}`;
 }
 
-/** Joins through the Join screen, entering `pin` if given. */
-async function joinConsole(page, {origin, role, pin}) {
-  await page.goto(origin);
-  const roleButton = page.getByRole('button', {name: new RegExp(role, 'i')});
-  await roleButton.click();
-  if (role === 'engineer' && pin) {
-    await page.getByLabel('PIN', {exact: true}).fill(pin);
-    await page.keyboard.press('Enter');
+/** Opens an engineer's screen. If a PIN is set, the page starts with a session token. */
+async function openEngineerScreen(page, bridge, screenPath = '/mixer') {
+  if (bridge.pin) {
+    const client = await bridge.connectClient();
+    client.close();
+    await page.addInitScript(
+      ([key, token]) =>
+        localStorage.setItem(key, localStorage.getItem(key) ?? token),
+      [ENGINEER_TOKEN_KEY, client.token],
+    );
   }
-  await page.waitForURL(url => url.href !== `${origin}/`);
+  await page.goto(getBrowserOrigin(bridge.port) + screenPath);
 }
 
 module.exports = {
@@ -62,5 +65,5 @@ module.exports = {
   VIEWPORTS,
   getBrowserOrigin,
   getLaunchOptions,
-  joinConsole,
+  openEngineerScreen,
 };
