@@ -111,8 +111,19 @@
 
 @media (max-width: 599px), (max-height: 559px) {
   .fader {
-    --cap-height: 26px;
+    --cap-height: 32px;
+    --cap-width: 28px;
+    --side-width: 6px;
   }
+
+  .travel {
+    left: calc(50% - 4px);
+  }
+
+  .side {
+    left: calc(50% + 13px);
+  }
+
   .cap {
     border-radius: 6px;
   }

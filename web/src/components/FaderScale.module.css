@@ -21,7 +21,7 @@
 }
 
 @media (max-width: 599px), (max-height: 559px) {
-  .minor {
+  .mark::before {
     display: none;
   }
 }

@@ -1,5 +1,5 @@
 import {useEffect, useRef} from 'react';
-import useElementSize from '../hooks/useElementSize';
+import useCanvasSize from '../hooks/useCanvasSize';
 import {subscribeToMeter} from '../store/meterStore';
 import classNames from '../utils/classNames';
 import {createMeterPainter} from '../utils/drawMeter';
@@ -8,12 +8,10 @@ import styles from './Meter.module.css';
 /** A channel's level meter, which fills its parent. The screen must call `useView` for its section. */
 export default function Meter({channelId, className}) {
   const canvasRef = useRef(null);
-  const {width, height} = useElementSize(canvasRef);
+  const {width, height} = useCanvasSize(canvasRef);
 
   useEffect(() => {
     const canvas = canvasRef.current;
-    canvas.width = Math.round(width * window.devicePixelRatio);
-    canvas.height = Math.round(height * window.devicePixelRatio);
     const paintBars = createMeterPainter(canvas);
     return subscribeToMeter(channelId, ({bars, isStale}) => {
       paintBars(bars);
@@ -24,6 +22,8 @@ export default function Meter({channelId, className}) {
   return (
     <canvas
       ref={canvasRef}
+      width={width}
+      height={height}
       aria-hidden
       className={classNames(styles.meter, className)}
     />

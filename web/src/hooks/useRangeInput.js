@@ -4,6 +4,8 @@ import useFineModeStore from '../store/useFineModeStore';
 import {stepValue} from '../utils/scales';
 import useDrag from './useDrag';
 
+/** A shorter control still takes this distance from end to end, so that every value is in reach. */
+const MIN_TRAVEL_PX = 126;
 const FINE_DRAG_RATIO = 0.15;
 const KEY_STEP_COUNTS = {
   ArrowUp: 1,
@@ -47,7 +49,9 @@ export default function useRangeInput({
     onStart() {
       const {width, height} = travelRef.current.getBoundingClientRect();
       const position = scale.toPosition(value);
-      const stepsPerPixel = scale.maxPosition / (axis === 'x' ? width : height);
+      const stepsPerPixel =
+        scale.maxPosition /
+        Math.max(axis === 'x' ? width : height, MIN_TRAVEL_PX);
       dragRef.current = {position, stepsPerPixel, value};
       setIsDragging(true);
       control.begin();

@@ -5,6 +5,7 @@ import {channelColors} from './theme';
 
 /** The console's sections, in the order of the Mixer's tabs. */
 export const CONSOLE_SECTIONS = ['inputs', 'tracks', 'fxReturns', 'aux'];
+export const MAX_CHANNEL_NAME_LENGTH = 12;
 export const DCA_COUNT = 8;
 export const MUTE_GROUP_COUNT = 8;
 

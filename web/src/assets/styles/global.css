@@ -15,6 +15,7 @@ html,
 body,
 #root {
   height: 100%;
+  overscroll-behavior: none;
 }
 
 /* A fixed body is the only way to stop iOS 13 from scrolling the page. */
@@ -23,7 +24,6 @@ body {
   width: 100%;
   margin: 0;
   overflow: hidden;
-  overscroll-behavior: none;
   background: var(--color-background);
   color: var(--color-text);
   font:

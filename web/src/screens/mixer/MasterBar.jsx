@@ -1,0 +1,50 @@
+import {useTranslation} from 'react-i18next';
+import Meter from '../../components/Meter';
+import SliderTrack from '../../components/SliderTrack';
+import useChannel from '../../hooks/useChannel';
+import useLevelControl from '../../hooks/useLevelControl';
+import {useCapability} from '../../hooks/useProfile';
+import {formatDb} from '../../utils/format';
+import BusPicker from './BusPicker';
+import ClearSoloButton from './ClearSoloButton';
+import LevelReadout from './LevelReadout';
+import styles from './MasterBar.module.css';
+import MuteGroupsButton from './MuteGroupsButton';
+import NamePlate from './NamePlate';
+
+/** The master strip of a phone, laid on its side. In Sends on Fader its name is the bus picker. */
+export default function MasterBar({channelId, view, onSelectBus}) {
+  const {t} = useTranslation('mixer');
+  const {name} = useChannel(channelId);
+  const control = useLevelControl(channelId);
+  const hasMeter = useCapability('meters') && !view.busNumber;
+  const label = t('strip.fader', {name});
+
+  return (
+    <div role="group" aria-label={name} className={styles.bar}>
+      <div className={styles.level}>
+        {view.busNumber ? (
+          <BusPicker view={view} onSelect={onSelectBus} />
+        ) : (
+          <NamePlate channelId={channelId} />
+        )}
+        {!control.isAbsent && (
+          <>
+            <SliderTrack
+              label={label}
+              control={control}
+              scale={control.scale}
+              format={formatDb}
+              colour={view.busNumber && 'var(--sends-light)'}
+              className={styles.slider}
+            />
+            <LevelReadout label={label} control={control} />
+          </>
+        )}
+        {hasMeter && <Meter channelId={channelId} className={styles.meter} />}
+      </div>
+      <MuteGroupsButton className={styles.button} />
+      <ClearSoloButton className={styles.button} />
+    </div>
+  );
+}

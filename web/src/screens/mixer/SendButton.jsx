@@ -1,0 +1,18 @@
+import {useTranslation} from 'react-i18next';
+import useControl from '../../hooks/useControl';
+import StripButton from './StripButton';
+
+/** The switch of a channel's send, which replaces its mute in Sends on Fader. */
+export default function SendButton({channelId, busNumber, name, className}) {
+  const {t} = useTranslation('mixer');
+  const control = useControl(`${channelId}.sendOn.${busNumber}`);
+  return (
+    <StripButton
+      label={t('strip.sendOnLabel', {name, busNumber})}
+      control={control}
+      tone="send"
+      className={className}>
+      {t(control.value === false ? 'strip.sendOff' : 'strip.sendOn')}
+    </StripButton>
+  );
+}

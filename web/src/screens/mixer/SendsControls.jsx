@@ -1,0 +1,33 @@
+import sendsIcon from '@material-design-icons/svg/filled/call_split.svg?raw';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import Button from '../../components/Button';
+import BusPicker from './BusPicker';
+
+/** The Sends on Fader toggle, which returns to the bus last used, and the bus picker. */
+export default function SendsControls({view, isCompact, onSelect}) {
+  const {t} = useTranslation('mixer');
+  const {busNumber, busNumbers} = view;
+  const [lastBusNumber, setLastBusNumber] = useState(busNumber);
+  if (busNumber && busNumber !== lastBusNumber) {
+    setLastBusNumber(busNumber);
+  }
+  const nextBusNumber = busNumbers.includes(lastBusNumber)
+    ? lastBusNumber
+    : busNumbers[0];
+
+  return (
+    <>
+      {busNumber && !isCompact && <BusPicker view={view} onSelect={onSelect} />}
+      <Button
+        icon={sendsIcon}
+        aria-label={t('sends.toggle')}
+        variant={busNumber && 'sends'}
+        isPressed={Boolean(busNumber)}
+        disabled={!nextBusNumber}
+        onClick={() => onSelect(busNumber ? undefined : nextBusNumber)}>
+        {!isCompact && t('sends.toggle')}
+      </Button>
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+/* The layout of a channel strip and the master strip; each part names its area. */
+.strip {
+  display: grid;
+  grid-template: 'top' var(--touch-size) 'pan' 52px 'solo' var(
+      --touch-size
+    ) 'value' var(--touch-size) 'badges' 4px 'fader' minmax(
+      0,
+      1fr
+    ) 'mute' 56px 'name' 56px / minmax(0, 1fr);
+  padding: 7px;
+  contain: strict;
+  border-radius: var(--radius);
+  background: var(--strip-background);
+}
+
+.thumbnail {
+  display: block;
+  grid-area: top;
+  overflow: hidden;
+  border-radius: 8px;
+  background: rgba(0, 0, 0, 0.28);
+}
+
+.thumbnail:active {
+  background: var(--color-recess);
+}
+
+.head {
+  grid-area: top / top / solo / solo;
+  min-height: 0;
+}
+
+.solo {
+  grid-area: solo;
+}
+
+.mute {
+  grid-area: mute;
+  align-self: end;
+}
+
+@media (max-width: 999px) {
+  .strip {
+    padding: 4px;
+  }
+}
+
+@media (min-height: 560px) and (max-height: 699px) {
+  .strip {
+    grid-template-rows: var(--touch-size) var(--touch-size) var(
+        --touch-size
+      ) var(--touch-size) 4px minmax(0, 1fr) var(--touch-size) 48px;
+  }
+}
+
+/* On a phone the buttons stand beside the fader, which keeps its travel long. */
+@media (max-width: 599px), (max-height: 559px) {
+  .strip {
+    grid-template: 'fader value' var(--touch-size) 'fader pan' var(
+        --touch-size
+      ) 'fader badges' minmax(
+        0,
+        1fr
+      ) 'fader solo' 46px 'fader mute' 46px 'name name' var(
+        --touch-size
+      ) / minmax(0, 1fr) var(--touch-size);
+    padding: 0;
+  }
+
+  .head {
+    grid-area: pan / pan / solo / solo;
+  }
+
+  .solo,
+  .mute {
+    align-self: start;
+  }
+}

@@ -1,0 +1,54 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import Fader from '../../components/Fader';
+import Meter from '../../components/Meter';
+import useLevelControl from '../../hooks/useLevelControl';
+import {useCapability} from '../../hooks/useProfile';
+import ClipIndicator from './ClipIndicator';
+import LevelReadout from './LevelReadout';
+import styles from './StripLevel.module.css';
+
+/** A strip's readout, fader and meter: all that renders again during a drag. */
+export default function StripLevel({
+  channelId,
+  busNumber,
+  name,
+  colour,
+  capColour,
+  hasMeter,
+}) {
+  const {t} = useTranslation('mixer');
+  const control = useLevelControl(channelId, busNumber);
+  const isMetered = useCapability('meters') && hasMeter;
+  const label = useMemo(
+    () => t(busNumber ? 'strip.send' : 'strip.fader', {name, busNumber}),
+    [t, name, busNumber],
+  );
+  const meter = useMemo(
+    () =>
+      isMetered && (
+        <>
+          <Meter channelId={channelId} />
+          <ClipIndicator channelId={channelId} name={name} />
+        </>
+      ),
+    [isMetered, channelId, name],
+  );
+
+  if (control.isAbsent) {
+    return null;
+  }
+  return (
+    <>
+      <LevelReadout label={label} control={control} className={styles.value} />
+      <Fader
+        label={label}
+        control={control}
+        colour={colour}
+        capColour={capColour}
+        className={styles.fader}>
+        {meter}
+      </Fader>
+    </>
+  );
+}
