@@ -1,0 +1,2 @@
+/** The routes of app/, as Metro collects them for `ExpoRoot`. */
+export default require.context('../app');
