@@ -54,7 +54,6 @@ const test = baseTest.extend({
   },
 
   /** Uncaught errors and outside requests of every page; any fails the test. */
-  // eslint-disable-next-line no-empty-pattern
   async pageFaults({}, provide) {
     const faults = [];
     await provide(faults);

@@ -12,6 +12,7 @@ class Wire {
     this.deliver = deliver;
     this.queues = new Map();
     this.idleAt = 0;
+    this.lastTurn = null;
     this.current = null;
     this.timer = null;
   }
@@ -40,18 +41,25 @@ class Wire {
     this.idleAt = 0;
   }
 
-  startNext() {
+  chooseQueueName() {
     // Quarter frames are due every 8 ms, so they never wait for a turn.
-    const [firstName] = this.queues.keys();
-    const name = this.hasQueued('transport') ? 'transport' : firstName;
+    if (this.hasQueued('transport')) {
+      return 'transport';
+    }
+    const names = [...this.queues.keys()];
+    this.lastTurn = names.find(name => name !== this.lastTurn) ?? names[0];
+    return this.lastTurn;
+  }
+
+  startNext() {
+    const name = this.chooseQueueName();
     const queue = this.queues.get(name);
     this.current = queue?.shift();
     if (!this.current) {
       return;
     }
-    this.queues.delete(name);
-    if (queue.length > 0) {
-      this.queues.set(name, queue);
+    if (queue.length === 0) {
+      this.queues.delete(name);
     }
     this.idleAt =
       Math.max(this.idleAt, this.current.queuedAt) +
