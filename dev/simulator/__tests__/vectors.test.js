@@ -90,6 +90,12 @@ describe('VS-2480 vectors', () => {
     expect(simulator.getWrites().map(({value}) => value)).toEqual([3, command]);
   });
 
+  test('the VS-2400CD writes a marker', () => {
+    const {simulator, send} = openSimulator({model: 'vs-2400cd'});
+    send('F0 41 10 00 61 12 02 09 01 00 01 73 F7');
+    expect(simulator.getMarkers()).toHaveLength(1);
+  });
+
   test('MMC plays and stops', () => {
     const {simulator, send} = openSimulator();
     send('F0 7F 10 06 03 F7');
