@@ -15,7 +15,10 @@ const (
 // ErrOverloaded is passed to an Offload callback when the job queue is full.
 var ErrOverloaded = errors.New("eventloop: job queue is full")
 
-// Loop executes tasks one at a time. Post and Call are for other goroutines;
+// ErrStopped is returned by Await once the loop has stopped.
+var ErrStopped = errors.New("eventloop: the loop has stopped")
+
+// Loop executes tasks one at a time. Post, Call and Await are for other goroutines;
 // every other method must be called from a task, or before Run.
 type Loop struct {
 	tasks     chan func()
@@ -127,5 +130,18 @@ func (l *Loop) Offload(work func(ctx context.Context) error, done func(err error
 	case l.jobs <- job:
 	default:
 		l.Defer(func() { done(ErrOverloaded) })
+	}
+}
+
+// Await runs start on the loop and returns the error that it passes to done, then or
+// in a later task. Like Call, it is for other goroutines.
+func (l *Loop) Await(start func(done func(error))) error {
+	result := make(chan error, 1)
+	l.Post(func() { start(func(err error) { result <- err }) })
+	select {
+	case err := <-result:
+		return err
+	case <-l.stopped:
+		return ErrStopped
 	}
 }

@@ -1,0 +1,12 @@
+// Package recorder has the rules for the transport, markers and takes.
+package recorder
+
+import (
+	"longthrow/server/internal/hub"
+)
+
+// Service is the feature's state on the event loop.
+type Service struct{}
+
+// New registers the feature with the hub.
+func New(_ *hub.Hub) *Service { return &Service{} }
