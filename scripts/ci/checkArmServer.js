@@ -17,7 +17,7 @@ const readline = require('node:readline');
 const KERNEL_RELEASE = '4.4.0';
 const RUN_TIMEOUT_MS = 300_000;
 const FORBIDDEN_CALL_PATTERN =
-  /(statx|clock_gettime64|\w+_time64|faccessat2|clone3|openat2|pidfd_\w+)(?=\()|Unknown syscall \d+/g;
+  /(statx|\w+time64|faccessat2|clone3|openat2|pidfd_\w+)(?=\()|Unknown syscall \d+/g;
 
 async function findFreePort() {
   const listener = net.createServer().listen(0, '127.0.0.1');
