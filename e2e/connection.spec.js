@@ -1,0 +1,130 @@
+const {getBrowserOrigin} = require('../dev/harness/browser');
+const {TEST_PIN} = require('../dev/testPin');
+const {expect, test: baseTest} = require('./fixtures');
+const {startFaultyProxy} = require('./support/faultyProxy');
+const {
+  dragSlider,
+  expectNoWrites,
+  getButton,
+  getSlider,
+} = require('./support/mixer');
+
+const test = baseTest.extend({
+  async proxy({bridge}, provide) {
+    const proxy = await startFaultyProxy(bridge.port);
+    await provide(proxy);
+    proxy.close();
+  },
+  async baseURL({proxy}, provide) {
+    await provide(getBrowserOrigin(proxy.port));
+  },
+});
+
+const getBanner = (page, text) =>
+  page.getByRole('alert').filter({hasText: text});
+
+async function openMixer(page) {
+  await page.goto('/mixer');
+  const fader = getSlider(page, 'Input 1 fader');
+  await expect(fader).toBeEnabled();
+  return fader;
+}
+
+test('unplugging disables the controls in place, and replugging reads the console again', async ({
+  page,
+  simulator,
+}) => {
+  const fader = await openMixer(page);
+  const box = await fader.boundingBox();
+  simulator.unplug();
+  await expect(getBanner(page, 'Console disconnected')).toBeVisible();
+  await expect(fader).toBeDisabled();
+  expect(await fader.boundingBox()).toEqual(box);
+
+  simulator.setValue('input', 1, 'fader_level', -77);
+  simulator.replug();
+  await expect(fader).toHaveAttribute('aria-valuetext', '−7.7 dB');
+  await expect(fader).toBeEnabled();
+  await expect(getBanner(page, 'Console disconnected')).toBeHidden();
+});
+
+test('a socket that is open but silent is replaced', async ({
+  page,
+  proxy,
+  simulator,
+}) => {
+  const fader = await openMixer(page);
+  proxy.stallHandshakes(1);
+  proxy.silenceWebSockets();
+  simulator.panel.setValue('input', 1, 'fader_level', -77);
+
+  await expect(getBanner(page, 'Reconnecting')).toBeVisible();
+  await expect(fader).toHaveAttribute('aria-valuetext', '−7.7 dB');
+  await expect(getBanner(page, 'Reconnecting')).toBeHidden();
+});
+
+test('a stalled handshake is abandoned, leaving one live socket', async ({
+  page,
+  proxy,
+}) => {
+  proxy.stallHandshakes(1);
+  await openMixer(page);
+
+  await expect.poll(proxy.countWebSockets).toBe(1);
+});
+
+test('moves made without a link never reach the console', async ({
+  page,
+  proxy,
+  simulator,
+}) => {
+  const fader = await openMixer(page);
+  const levelText = await fader.getAttribute('aria-valuetext');
+  proxy.stallHandshakes(Infinity);
+  proxy.silenceWebSockets();
+  await dragSlider(fader, {y: 100});
+  await expect(getBanner(page, 'Reconnecting')).toBeVisible();
+  await fader.press('ArrowDown');
+  await getButton(page, 'Mute Input 1').click({force: true});
+  proxy.stallHandshakes(0);
+
+  await expect(fader).toBeEnabled();
+  await expect(fader).toHaveAttribute('aria-valuetext', levelText);
+  await expectNoWrites(page, simulator);
+});
+
+test.describe('with a PIN', () => {
+  test.use({bridgeOptions: {pin: TEST_PIN}});
+
+  test('becoming visible takes a snapshot without asking for the PIN', async ({
+    openEngineer,
+  }) => {
+    const page = await openEngineer();
+    const socketPromise = page.waitForEvent('websocket');
+    await page.reload();
+    const socket = await socketPromise;
+    await expect(getSlider(page, 'Input 1 fader')).toBeEnabled();
+
+    const snapshot = socket.waitForEvent('framereceived', ({payload}) =>
+      payload.includes('"isSnapshot":true'),
+    );
+    await page.evaluate(() =>
+      document.dispatchEvent(new Event('visibilitychange')),
+    );
+    await snapshot;
+    await expect(getSlider(page, 'Input 1 fader')).toBeEnabled();
+  });
+
+  test('the page recovers from a server crash', async ({
+    openEngineer,
+    bridge,
+  }) => {
+    const page = await openEngineer();
+    await expect(getSlider(page, 'Input 1 fader')).toBeEnabled();
+    await bridge.kill();
+    await expect(getBanner(page, 'Reconnecting')).toBeVisible();
+    await bridge.restart();
+
+    await expect(getSlider(page, 'Input 1 fader')).toBeEnabled();
+  });
+});
