@@ -26,10 +26,10 @@ body {
   overflow: hidden;
   background: var(--color-background);
   color: var(--color-text);
-  font:
-    500 0.9375rem/1.35 Raleway,
-    system-ui,
-    sans-serif;
+  font-family: Raleway, system-ui, sans-serif;
+  font-size: 0.9375rem;
+  font-weight: 500;
+  line-height: 1.35;
   font-variant-numeric: lining-nums;
   touch-action: manipulation;
   user-select: none;
@@ -64,7 +64,6 @@ textarea {
   margin: 0;
   color: inherit;
   font: inherit;
-  font-variant-numeric: inherit;
 }
 
 input,
