@@ -34,11 +34,13 @@ var loopbackAddress = netip.AddrFrom4([4]byte{127, 0, 0, 1})
 
 // Group is the server's listeners. It is safe for concurrent use.
 type Group struct {
+	// Handler must be set before the first Listen.
+	Handler http.Handler
+
 	mutex      sync.Mutex
 	loopback   *endpoint
 	lan        *endpoint // nil while the group listens on loopback only
 	isClosed   bool
-	handler    http.Handler
 	goroutines sync.WaitGroup
 }
 
@@ -51,11 +53,6 @@ type endpoint struct {
 	// address is given up, so open WebSockets outlive a change of port.
 	lifetime context.Context
 	cancel   context.CancelFunc
-}
-
-// NewGroup returns a Group that serves handler once Listen has succeeded.
-func NewGroup(handler http.Handler) *Group {
-	return &Group{handler: handler}
 }
 
 // Listen serves on port, on loopback and on lanAddress unless that is the zero
@@ -154,7 +151,7 @@ func (g *Group) replace(slot **endpoint, next *endpoint) {
 
 func (g *Group) serve(bound *endpoint) {
 	bound.server = &http.Server{
-		Handler:           g.handler,
+		Handler:           g.Handler,
 		ReadHeaderTimeout: readHeaderTimeout,
 		IdleTimeout:       idleTimeout,
 		MaxHeaderBytes:    maxHeaderBytes,

@@ -21,9 +21,9 @@ var noLANAddress netip.Addr
 func startGroup(t *testing.T) (*Group, <-chan context.Context) {
 	t.Helper()
 	lifetimes := make(chan context.Context, 16)
-	group := NewGroup(http.HandlerFunc(func(_ http.ResponseWriter, r *http.Request) {
+	group := &Group{Handler: http.HandlerFunc(func(_ http.ResponseWriter, r *http.Request) {
 		lifetimes <- r.Context().Value(http.ServerContextKey).(*http.Server).BaseContext(nil)
-	}))
+	})}
 	t.Cleanup(group.Close)
 	require.NoError(t, group.Listen(0, noLANAddress))
 	return group, lifetimes
