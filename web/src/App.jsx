@@ -1,30 +1,22 @@
-import {lazy, Suspense} from 'react';
-import {Route, Switch} from 'wouter';
+import {Suspense} from 'react';
+import {useLocation} from 'wouter';
 import ConnectionBanner from './components/ConnectionBanner';
 import ErrorBoundary from './components/ErrorBoundary';
 import LoadingState from './components/LoadingState';
 import Toasts from './components/Toasts';
 import PendingConfirmation from './modals/PendingConfirmation';
 import Join from './screens/join/Join';
-import MusicianGate from './screens/join/MusicianGate';
+import RoleGate from './screens/join/RoleGate';
+import {getRoleAt} from './screens/join/roles';
 
-const Engineer = lazy(() => import('./screens/engineer/Engineer'));
-const Musician = lazy(() => import('./screens/musician/Musician'));
-
-/** The web console. Each role's screens are a separate chunk. */
+/** The web console: Join or a role's screens, under the notices that all of them share. */
 export default function App() {
+  const [location] = useLocation();
+  const role = getRoleAt(location);
   return (
-    <ErrorBoundary>
+    <ErrorBoundary resetKey={role}>
       <Suspense fallback={<LoadingState />}>
-        <Switch>
-          <Route path="/" component={Join} />
-          <Route path="/monitor/*?">
-            <MusicianGate>
-              <Musician />
-            </MusicianGate>
-          </Route>
-          <Route component={Engineer} />
-        </Switch>
+        {role ? <RoleGate role={role} /> : <Join />}
       </Suspense>
       <ConnectionBanner />
       <PendingConfirmation />

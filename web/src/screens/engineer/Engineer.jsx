@@ -1,24 +1,56 @@
+import {Suspense} from 'react';
+import {Redirect, Route, Switch, useLocation} from 'wouter';
 import locale from '../../assets/locales/engineer.json';
+import ErrorBoundary from '../../components/ErrorBoundary';
 import LoadingState from '../../components/LoadingState';
-import useRole from '../../hooks/useRole';
+import createLazyScreen from '../../utils/createLazyScreen';
 import {registerLocale} from '../../utils/i18n';
-import JoinRefused from '../join/JoinRefused';
-import PinEntry from './PinEntry';
-import Shell from './Shell';
+import Mixer from '../mixer/Mixer';
+import ProjectActivity from '../projects/ProjectActivity';
+import BatteryNotice from './BatteryNotice';
+import Navigation from './Navigation';
+import styles from './Engineer.module.css';
 
 registerLocale('engineer', locale);
 
-const PIN_ERRORS = ['pin_required', 'invalid_pin', 'pin_locked'];
+const ChannelDetail = createLazyScreen(
+  () => import('../channel/ChannelDetail'),
+);
+const Effects = createLazyScreen(() => import('../effects/Effects'));
+const Routing = createLazyScreen(() => import('../routing/Routing'));
+const Daw = createLazyScreen(() => import('../daw/Daw'));
+const Monitors = createLazyScreen(() => import('../monitors/Monitors'));
+const Projects = createLazyScreen(() => import('../projects/Projects'));
 
-/** Joins as an engineer. The PIN is asked for in place, so the address keeps its screen. */
+/** The engineer's navigation, screens and floating notices. The Mixer loads with it. */
 export default function Engineer() {
-  const {isJoined, failure} = useRole('engineer');
-  if (failure) {
-    return PIN_ERRORS.includes(failure.error) ? (
-      <PinEntry />
-    ) : (
-      <JoinRefused failure={failure} />
-    );
-  }
-  return isJoined ? <Shell /> : <LoadingState />;
+  const [location] = useLocation();
+  return (
+    <div className={styles.shell}>
+      <Navigation />
+      <div className={styles.screen}>
+        <ErrorBoundary resetKey={location}>
+          <Suspense fallback={<LoadingState />}>
+            <Switch>
+              <Route path="/mixer/:section?/:page?" component={Mixer} />
+              <Route
+                path="/channel/:channelId/:tab?"
+                component={ChannelDetail}
+              />
+              <Route path="/effects/*?" component={Effects} />
+              <Route path="/routing/*?" component={Routing} />
+              <Route path="/daw/*?" component={Daw} />
+              <Route path="/monitors/*?" component={Monitors} />
+              <Route path="/projects/*?" component={Projects} />
+              <Redirect to="/mixer" replace />
+            </Switch>
+          </Suspense>
+        </ErrorBoundary>
+        <div className={styles.notices}>
+          <BatteryNotice />
+          <ProjectActivity />
+        </div>
+      </div>
+    </div>
+  );
 }

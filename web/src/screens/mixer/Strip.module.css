@@ -1,12 +1,10 @@
 /* The layout of a channel strip and the master strip; each part names its area. */
 .strip {
   display: grid;
-  grid-template: 'top' var(--touch-size) 'pan' 52px 'solo' var(
-      --touch-size
-    ) 'value' var(--touch-size) 'badges' 4px 'fader' minmax(
-      0,
-      1fr
-    ) 'mute' 56px 'name' 56px / minmax(0, 1fr);
+  grid-template:
+    'top' var(--touch-size) 'pan' 52px 'solo' var(--touch-size)
+    'value' var(--touch-size) 'badges' 4px 'fader' minmax(0, 1fr)
+    'mute' 56px 'name' 56px / minmax(0, 1fr);
   padding: 7px;
   contain: strict;
   border-radius: var(--radius);
@@ -47,23 +45,22 @@
 
 @media (min-height: 560px) and (max-height: 699px) {
   .strip {
-    grid-template-rows: var(--touch-size) var(--touch-size) var(
-        --touch-size
-      ) var(--touch-size) 4px minmax(0, 1fr) var(--touch-size) 48px;
+    grid-template-rows:
+      var(--touch-size) var(--touch-size) var(--touch-size)
+      var(--touch-size) 4px minmax(0, 1fr) var(--touch-size) 48px;
   }
 }
 
 /* On a phone the buttons stand beside the fader, which keeps its travel long. */
 @media (max-width: 599px), (max-height: 559px) {
   .strip {
-    grid-template: 'fader value' var(--touch-size) 'fader pan' var(
+    grid-template:
+      'fader value' var(--touch-size) 'fader pan' var(--touch-size)
+      'fader badges' minmax(0, 1fr)
+      'fader solo' var(--touch-size) 'fader mute' var(
         --touch-size
-      ) 'fader badges' minmax(
-        0,
-        1fr
-      ) 'fader solo' 46px 'fader mute' 46px 'name name' var(
-        --touch-size
-      ) / minmax(0, 1fr) var(--touch-size);
+      ) 'name name' var(--touch-size)
+      / minmax(0, 1fr) var(--touch-size);
     padding: 0;
   }
 
@@ -71,8 +68,13 @@
     grid-area: pan / pan / solo / solo;
   }
 
-  .solo,
-  .mute {
-    align-self: start;
+  /* The transparent border insets a button and keeps its full touch target. */
+  .strip .solo,
+  .strip .mute {
+    padding: 0;
+    border: solid transparent;
+    border-width: 0 3px 4px 2px;
+    background-clip: padding-box;
+    font-size: 10px;
   }
 }

@@ -10,8 +10,8 @@
 
 .badge {
   min-width: 0;
-  margin: 1px;
-  padding: 0 3px;
+  margin: 1px 0.5px;
+  padding: 0 2.5px;
   overflow: hidden;
   border-radius: 4px;
   background: var(--color-recess);

@@ -4,7 +4,7 @@
   padding: 0 2px;
   overflow: hidden;
   border-radius: var(--radius);
-  background: var(--color-control);
+  background-color: var(--color-control);
   color: #c9cbce;
   font-size: 12px;
   font-weight: 700;
@@ -23,27 +23,29 @@
 }
 
 .outlined {
-  border: 1px solid var(--color-control);
   background: none;
+  box-shadow: inset 0 0 0 1px var(--color-control);
+  font-size: 11px;
+  letter-spacing: 0.02em;
 }
 
 .solo {
-  background: var(--color-accent);
+  background-color: var(--color-accent);
   color: var(--color-recess);
 }
 
 .mute {
-  background: var(--color-danger);
+  background-color: var(--color-danger);
   color: var(--color-recess);
 }
 
 .groupMute {
-  background: #8e2a23;
+  background-color: #8e2a23;
   color: var(--color-text);
 }
 
 .send {
-  background: var(--color-sends);
+  background-color: var(--color-sends);
   color: var(--color-recess);
 }
 

@@ -2,6 +2,7 @@ import lockIcon from '@material-design-icons/svg/filled/lock.svg?raw';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Link} from 'wouter';
+import locale from '../../assets/locales/pin.json';
 import Button from '../../components/Button';
 import ContourBackground from '../../components/ContourBackground';
 import Digits from '../../components/Digits';
@@ -9,14 +10,17 @@ import Icon from '../../components/Icon';
 import TextField from '../../components/TextField';
 import useCountdown from '../../hooks/useCountdown';
 import {authenticate} from '../../store/session';
+import {registerLocale} from '../../utils/i18n';
 import {describeError} from '../../utils/messages';
 import styles from './PinEntry.module.css';
+
+registerLocale('pin', locale);
 
 const PIN_PATTERN = /^\d{4,8}$/;
 
 /** Asks for the engineer's PIN, and counts down while entry is locked. */
 export default function PinEntry() {
-  const {t} = useTranslation('engineer');
+  const {t} = useTranslation('pin');
   const [pin, setPin] = useState('');
   const [error, setError] = useState('');
   const [isChecking, setIsChecking] = useState(false);
@@ -26,7 +30,7 @@ export default function PinEntry() {
   async function submitPin(event) {
     event.preventDefault();
     if (!PIN_PATTERN.test(pin)) {
-      setError(t('pin.malformed'));
+      setError(t('malformed'));
       return;
     }
     setIsChecking(true);
@@ -38,7 +42,7 @@ export default function PinEntry() {
       startLock(result.retryAfterSeconds);
     } else if (result.error === 'invalid_pin') {
       setPin('');
-      setError(t('pin.wrong', {count: result.remainingAttempts}));
+      setError(t('wrong', {count: result.remainingAttempts}));
     } else if (result.error) {
       setError(describeError(result));
     }
@@ -50,16 +54,16 @@ export default function PinEntry() {
         <span className={styles.badge}>
           <Icon svg={lockIcon} size={32} />
         </span>
-        <h1 className={styles.title}>{t('pin.title')}</h1>
+        <h1 className={styles.title}>{t('title')}</h1>
         <TextField
           autoFocus
           type="password"
           inputMode="numeric"
           pattern="[0-9]*"
           enterKeyHint="go"
-          label={t('pin.label')}
-          hint={t('pin.hint')}
-          error={isLocked ? t('pin.locked') : error}
+          label={t('label')}
+          hint={t('hint')}
+          error={isLocked ? t('locked') : error}
           readOnly={isLocked}
           value={pin}
           onChange={setPin}
@@ -72,9 +76,9 @@ export default function PinEntry() {
           disabled={isLocked || isChecking}
           className={styles.submit}>
           {isLocked ? (
-            <Digits>{t('pin.retryIn', {count: lockSeconds})}</Digits>
+            <Digits>{t('retryIn', {count: lockSeconds})}</Digits>
           ) : (
-            t('pin.submit')
+            t('submit')
           )}
         </Button>
         <Button as={Link} href="/" variant="plain" isPill>
