@@ -8,8 +8,12 @@ import (
 	"longthrow/server/internal/mixer"
 )
 
-// Repository stores the feature's records.
-type Repository interface{}
+// Claim says who listens to a bus.
+type Claim struct {
+	// Buses holds one bus, or both buses of a linked pair.
+	Buses        []int
+	MusicianName string
+}
 
 // Service is the feature's state on the event loop.
 type Service struct{}
@@ -17,4 +21,9 @@ type Service struct{}
 // New registers the feature with the hub.
 func New(_ context.Context, _ *hub.Hub, _ Repository, _ *mixer.Service) (*Service, error) {
 	return &Service{}, nil
+}
+
+// ListClaims returns the claims in bus order.
+func (s *Service) ListClaims() []Claim {
+	return nil
 }
