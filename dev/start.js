@@ -65,7 +65,6 @@ async function runBundlers(options, bridge, gateway) {
   const host = bridge.lanAddress || LOOPBACK_ADDRESS;
   const webPort = getInteger(options, 'web-port');
   const metroPort = getInteger(options, 'metro-port');
-  const metroHost = bridge.lanAddress ? '--lan' : '--localhost';
   const commands = [
     {
       name: 'web',
@@ -74,7 +73,8 @@ async function runBundlers(options, bridge, gateway) {
     },
     {
       name: 'app',
-      command: `expo start dev --dev-client ${metroHost} --port ${metroPort}`,
+      // The dev bundle holds the owner token, so Metro stays on loopback.
+      command: `expo start dev --dev-client --localhost --port ${metroPort}`,
       env: {EXPO_NO_TELEMETRY: '1', ...gateway.environment},
     },
   ];
