@@ -36,7 +36,12 @@ const styles = StyleSheet.create({
   heading: {fontFamily: fonts.bold, fontSize: 20, lineHeight: 26},
   body: {fontSize: 15, lineHeight: 22},
   strong: {fontFamily: fonts.bold, fontSize: 15, lineHeight: 22},
-  caption: {color: colors.secondaryText, fontSize: 13, lineHeight: 18},
+  caption: {
+    color: colors.secondaryText,
+    fontSize: 13,
+    letterSpacing: 0.1,
+    lineHeight: 18,
+  },
   label: {
     color: colors.secondaryText,
     fontFamily: fonts.bold,

@@ -32,7 +32,6 @@ export default function DigitForm({
   return (
     <View style={sharedStyles.stack}>
       <DigitField
-        autoFocus
         value={text}
         errorMessage={save.error && describeError(save.error)}
         onChangeText={changeText}

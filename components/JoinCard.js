@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
     marginTop: 4,
     paddingLeft: 14,
   },
-  host: {flexShrink: 1},
+  host: {flexShrink: 1, letterSpacing: 0.6},
 });

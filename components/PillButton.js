@@ -19,7 +19,8 @@ export default function PillButton({
   isDisabled = false,
   onPress,
 }) {
-  const {backgroundColor, color} = VARIANT_COLORS[variant];
+  const {backgroundColor, color} =
+    VARIANT_COLORS[isDisabled ? 'secondary' : variant];
   return (
     <Pressable
       role="button"

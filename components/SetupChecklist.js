@@ -95,6 +95,7 @@ function NetworkRow({onShowCode}) {
   const host = useBridgeState(selectHost);
   const title = t(`checklist.network.${kind ?? 'wifi'}`);
   const icon = NETWORK_ICONS[kind] ?? 'wifi-off';
+  const problemKey = kind ? 'checklist.unreachable' : 'checklist.offline';
   if (host && onShowCode) {
     return (
       <ListRow
@@ -110,7 +111,7 @@ function NetworkRow({onShowCode}) {
     <ListRow
       icon={icon}
       title={title}
-      detail={t(host ? 'checklist.localOnly' : 'checklist.offline')}
+      detail={t(host ? 'checklist.localOnly' : problemKey)}
       accessory={<StateMark state={host ? 'passed' : 'attention'} />}
     />
   );

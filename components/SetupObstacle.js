@@ -54,7 +54,11 @@ export default function SetupObstacle({stage, onOpenModal}) {
   const {drawing, action, offersModelChoice} = STAGES[stage];
   const mainAction = useAction(() => action(services));
   const textKey = `obstacles.${stage}`;
-  const hasText = name => i18n.exists(`${textKey}.${name}`);
+  const textValues = {
+    name: usb.deviceName,
+    count: status.console.corruptMessageCount,
+  };
+  const hasText = name => i18n.exists(`${textKey}.${name}`, textValues);
   const isSetupSent =
     stage === 'unresponsive' && status.console.consents.includes('transmit');
 
@@ -84,12 +88,7 @@ export default function SetupObstacle({stage, onOpenModal}) {
       <Card>
         {drawing}
         {hasText('message') && (
-          <AppText isCentered>
-            {t(`${textKey}.message`, {
-              name: usb.deviceName,
-              count: status.console.corruptMessageCount,
-            })}
-          </AppText>
+          <AppText isCentered>{t(`${textKey}.message`, textValues)}</AppText>
         )}
         {stage === 'usbFailed' && usb.errorMessage && (
           <AppText variant="caption" isCentered selectable>

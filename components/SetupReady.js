@@ -53,7 +53,10 @@ export default function SetupReady({onOpenModal}) {
   const wrongCount = useBridgeState(state =>
     countConsoleSettings(state, 'wrong'),
   );
-  const isSettled = wrongCount === 0 && consoleStatus.linkState === 'connected';
+  const isSettled =
+    wrongCount === 0 &&
+    consoleStatus.linkState === 'connected' &&
+    !consoleStatus.needsEffectCountConfirmation;
 
   const footer = wrongCount > 0 && (
     <PillButton

@@ -50,7 +50,7 @@ export default function Backups() {
       <ErrorNotice error={create.error ?? pick.error} />
       <PillButton
         label={t('backups.create')}
-        icon="backup"
+        icon="save"
         isDisabled={!isRunning}
         isPending={create.isPending}
         onPress={create.run}

@@ -1,13 +1,12 @@
 import {useRouter} from 'expo-router';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Switch} from 'react-native';
-import colors from '../assets/constants/colors';
 import ErrorNotice from '../components/ErrorNotice';
 import List from '../components/List';
 import ListRow from '../components/ListRow';
 import Notice from '../components/Notice';
 import Screen from '../components/Screen';
+import SwitchRow from '../components/SwitchRow';
 import {useAction} from '../hooks/useAction';
 import {useServerStage} from '../hooks/useServerStage';
 import {
@@ -22,8 +21,6 @@ import ModelModal from '../modals/ModelModal';
 import PinModal from '../modals/PinModal';
 import PortModal from '../modals/PortModal';
 import {selectPinState} from '../store/selectors';
-
-const SWITCH_TRACK_COLORS = {false: colors.recess, true: `${colors.accent}66`};
 
 function PinSection({isRunning, onOpenModal}) {
   const {t} = useTranslation();
@@ -60,7 +57,7 @@ function BridgeSection({onOpenModal}) {
     <>
       <List label={t('settings.bridge')}>
         <ListRow
-          icon="backup"
+          icon="inventory-2"
           title={t('backups.title')}
           detail={t('settings.backupsDetail')}
           onPress={() => router.push('/backups')}
@@ -71,20 +68,12 @@ function BridgeSection({onOpenModal}) {
           detail={String(port)}
           onPress={() => onOpenModal('port')}
         />
-        <ListRow
+        <SwitchRow
           icon="light-mode"
           title={t('settings.keepAwake')}
           detail={t('settings.keepAwakeDetail')}
-          accessory={
-            <Switch
-              aria-label={t('settings.keepAwake')}
-              hitSlop={12}
-              value={keepAwake}
-              trackColor={SWITCH_TRACK_COLORS}
-              thumbColor={keepAwake ? colors.accent : colors.secondaryText}
-              onValueChange={setKeepAwake.run}
-            />
-          }
+          isOn={keepAwake}
+          onChange={setKeepAwake.run}
         />
       </List>
       <ErrorNotice error={setKeepAwake.error} />

@@ -72,7 +72,7 @@ export default function Status() {
         onPress={resync.run}
       />
       <PillButton
-        label={t('restart.confirm')}
+        label={t('status.restart')}
         variant="secondary"
         onPress={() => setIsConfirmingRestart(true)}
       />
