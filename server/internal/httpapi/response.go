@@ -12,6 +12,7 @@ import (
 	"longthrow/server/api"
 	"longthrow/server/internal/console"
 	"longthrow/server/internal/hub"
+	"longthrow/server/internal/setup"
 )
 
 const maxJSONBodyBytes = 16 << 10
@@ -68,7 +69,7 @@ func abortWithCode(c *gin.Context, code, format string, arguments ...any) {
 	writeFailure(c.Writer, code, fmt.Sprintf(format, arguments...))
 }
 
-// abortWithError keeps the code of a *hub.Error.
+// abortWithError answers with the code that stands for err.
 func abortWithError(c *gin.Context, err error) {
 	refusal, isRefusal := errors.AsType[*hub.Error](err)
 	switch {
@@ -76,6 +77,10 @@ func abortWithError(c *gin.Context, err error) {
 		abortWithCode(c, refusal.Code, "%s", refusal.Message)
 	case errors.Is(err, console.ErrDisconnected):
 		abortWithCode(c, hub.CodeConsoleDisconnected, "%v", err)
+	case errors.Is(err, console.ErrUnsupported):
+		abortWithCode(c, hub.CodeUnsupported, "%v", err)
+	case errors.Is(err, setup.ErrInvalidArgument):
+		abortWithCode(c, codeInvalidRequest, "%v", err)
 	default:
 		abortWithCode(c, codeInternalError, "%v", err)
 	}
