@@ -89,18 +89,6 @@ func (h *Hub) SetPinRequired(isRequired bool) {
 	h.Loop.Post(func() { h.status.IsPinRequired = isRequired })
 }
 
-// CloseEngineers closes every engineer's socket, and refuses its events that are still queued.
-func (h *Hub) CloseEngineers() {
-	h.Loop.Post(func() {
-		for _, client := range h.ListClients() {
-			if client.Role == Engineer {
-				h.removeClient(client)
-				client.connection.Close()
-			}
-		}
-	})
-}
-
 // SetBattery updates the status that clients see.
 func (h *Hub) SetBattery(battery Battery) {
 	h.Loop.Post(func() { h.status.Battery = &battery })

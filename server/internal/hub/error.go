@@ -1,8 +1,10 @@
 package hub
 
 import (
+	"encoding/json"
 	"errors"
 	"fmt"
+	"maps"
 	"strings"
 	"unicode"
 	"unicode/utf8"
@@ -54,6 +56,18 @@ func (e *Error) With(key string, value any) *Error {
 	return e
 }
 
+// Encode returns the acknowledgement and the payload of the `error` event that refuse a client's event. path may be "".
+func (e *Error) Encode(event, path string) (acknowledgement, errorEvent json.RawMessage) {
+	result := map[string]any{"error": e.Code}
+	maps.Copy(result, e.Details)
+	payload := map[string]any{"code": e.Code, "message": e.Message, "event": event}
+	if path != "" {
+		payload["path"] = path
+	}
+	maps.Copy(payload, e.Details)
+	return encodeJSON(result), encodeJSON(payload)
+}
+
 // NewLimitError refuses a request that would exceed the named limit.
 func NewLimitError(limit string, maximum int) *Error {
 	return NewError(CodeLimitReached, "limit %s is %d", limit, maximum).With("limit", limit).With("maximum", maximum)
@@ -93,7 +107,8 @@ func CleanRequiredName(name string) (string, error) {
 	return name, err
 }
 
-func convertError(err error) *Error {
+// ConvertError returns the refusal that stands for err; an unexpected error is an internal_error.
+func ConvertError(err error) *Error {
 	if refusal, isRefusal := errors.AsType[*Error](err); isRefusal {
 		return refusal
 	}

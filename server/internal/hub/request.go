@@ -4,7 +4,6 @@ import (
 	"encoding/json"
 	"fmt"
 	"log/slog"
-	"maps"
 	"runtime/debug"
 )
 
@@ -91,36 +90,27 @@ func (r *Request) Respond(result any, err error) {
 		return
 	}
 	r.isAnswered = true
-	var errorEvent json.RawMessage
-	if err != nil {
-		result, errorEvent = r.describeFailure(convertError(err))
-	} else if result == nil {
-		result = struct{}{}
-	}
-	if errorEvent == nil && r.acknowledge == nil {
+	var acknowledgement, errorEvent json.RawMessage
+	switch {
+	case err != nil:
+		refusal := ConvertError(err)
+		if refusal.Code == CodeStorageFailed || refusal.Code == CodeInternalError {
+			r.hub.ReportProblem(refusal.Code, refusal.Message)
+		}
+		acknowledgement, errorEvent = refusal.Encode(r.Event, r.Path)
+	case r.acknowledge == nil:
 		return
+	case result == nil:
+		acknowledgement = json.RawMessage("{}")
+	default:
+		acknowledgement = encodeJSON(result)
 	}
-	encoded := encodeJSON(result)
 	r.hub.responses = append(r.hub.responses, func() {
 		if errorEvent != nil {
 			r.Client.connection.Send("error", errorEvent)
 		}
 		if r.acknowledge != nil {
-			r.acknowledge(encoded)
+			r.acknowledge(acknowledgement)
 		}
 	})
-}
-
-func (r *Request) describeFailure(refusal *Error) (result any, errorEvent json.RawMessage) {
-	if refusal.Code == CodeStorageFailed || refusal.Code == CodeInternalError {
-		r.hub.ReportProblem(refusal.Code, refusal.Message)
-	}
-	acknowledgement := map[string]any{"error": refusal.Code}
-	maps.Copy(acknowledgement, refusal.Details)
-	event := map[string]any{"code": refusal.Code, "message": refusal.Message, "event": r.Event}
-	if r.Path != "" {
-		event["path"] = r.Path
-	}
-	maps.Copy(event, refusal.Details)
-	return acknowledgement, encodeJSON(event)
 }

@@ -28,7 +28,7 @@ type Model struct {
 	// IsMapUnconfirmed keeps a section disabled until its blocks have read back in range.
 	IsMapUnconfirmed bool `json:"isMapUnconfirmed"`
 	// Counts gives the instance count for the first segment of a pattern, and for
-	// "vTracks", "scenes" and "userPatches".
+	// "vTracks", "scenes", "presets" and "userPatches".
 	Counts map[string]int `json:"counts"`
 	// Features gives the evidence of each feature that the model has.
 	Features map[string]string `json:"features"`
