@@ -10,13 +10,13 @@ const {
 } = require('./support/mixer');
 
 const test = baseTest.extend({
-  async proxy({bridge}, provide) {
-    const proxy = await startFaultyProxy(bridge.port);
-    await provide(proxy);
-    proxy.close();
+  async faultyProxy({bridge}, provide) {
+    const faultyProxy = await startFaultyProxy(bridge.port);
+    await provide(faultyProxy);
+    faultyProxy.close();
   },
-  async baseURL({proxy}, provide) {
-    await provide(getBrowserOrigin(proxy.port));
+  async baseURL({faultyProxy}, provide) {
+    await provide(getBrowserOrigin(faultyProxy.port));
   },
 });
 
@@ -50,12 +50,12 @@ test('unplugging disables the controls in place, and replugging reads the consol
 
 test('a socket that is open but silent is replaced', async ({
   page,
-  proxy,
+  faultyProxy,
   simulator,
 }) => {
   const fader = await openMixer(page);
-  proxy.stallHandshakes(1);
-  proxy.silenceWebSockets();
+  faultyProxy.stallHandshakes(1);
+  faultyProxy.silenceWebSockets();
   simulator.panel.setValue('input', 1, 'fader_level', -77);
 
   await expect(getBanner(page, 'Reconnecting')).toBeVisible();
@@ -65,28 +65,28 @@ test('a socket that is open but silent is replaced', async ({
 
 test('a stalled handshake is abandoned, leaving one live socket', async ({
   page,
-  proxy,
+  faultyProxy,
 }) => {
-  proxy.stallHandshakes(1);
+  faultyProxy.stallHandshakes(1);
   await openMixer(page);
 
-  await expect.poll(proxy.countWebSockets).toBe(1);
+  await expect.poll(faultyProxy.countWebSockets).toBe(1);
 });
 
 test('moves made without a link never reach the console', async ({
   page,
-  proxy,
+  faultyProxy,
   simulator,
 }) => {
   const fader = await openMixer(page);
   const levelText = await fader.getAttribute('aria-valuetext');
-  proxy.stallHandshakes(Infinity);
-  proxy.silenceWebSockets();
+  faultyProxy.stallHandshakes(Infinity);
+  faultyProxy.silenceWebSockets();
   await dragSlider(fader, {y: 100});
   await expect(getBanner(page, 'Reconnecting')).toBeVisible();
   await fader.press('ArrowDown');
   await getButton(page, 'Mute Input 1').click({force: true});
-  proxy.stallHandshakes(0);
+  faultyProxy.stallHandshakes(0);
 
   await expect(fader).toBeEnabled();
   await expect(fader).toHaveAttribute('aria-valuetext', levelText);

@@ -75,6 +75,17 @@ test.describe('with a PIN', () => {
     await expect(button).toHaveText(/Try again in 5\d s/);
   });
 
+  test('clearing the PIN lets a waiting engineer in', async ({
+    bridge,
+    page,
+  }) => {
+    await page.goto('/mixer');
+    await expect(page.getByLabel('PIN', {exact: true})).toBeVisible();
+    await bridge.owner.delete('/pin');
+
+    await expect(getSlider(page, 'Input 1 fader')).toBeVisible();
+  });
+
   test('a new PIN signs the engineer out', async ({bridge, openEngineer}) => {
     const page = await openEngineer();
     await expect(getSlider(page, 'Input 1 fader')).toBeVisible();

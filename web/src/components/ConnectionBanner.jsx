@@ -6,7 +6,10 @@ import classNames from '../utils/classNames';
 import styles from './ConnectionBanner.module.css';
 import Icon from './Icon';
 
-function selectProblem({isReconnecting, status}) {
+function selectProblem({isBridgeFull, isReconnecting, status}) {
+  if (isBridgeFull) {
+    return 'bridgeFull';
+  }
   if (isReconnecting) {
     return 'reconnecting';
   }
@@ -23,7 +26,7 @@ export default function ConnectionBanner() {
   return (
     <div role="alert" className={classNames(styles.banner, styles[problem])}>
       <Icon
-        svg={problem === 'reconnecting' ? wifiOffIcon : usbOffIcon}
+        svg={problem === 'consoleDisconnected' ? usbOffIcon : wifiOffIcon}
         size={22}
       />
       <p>

@@ -17,6 +17,7 @@
   pointer-events: none;
 }
 
+.bridgeFull,
 .reconnecting {
   background: var(--color-warning);
 }

@@ -5,7 +5,7 @@ const HANDSHAKE_TIMEOUT_MS = 2000;
 const SILENCE_TIMEOUT_MS = 2500;
 const MIN_RETRY_DELAY_MS = 200;
 const MAX_RETRY_DELAY_MS = 3000;
-const SERVER_EVENTS = ['status', 'state', 'meter'];
+const SERVER_EVENTS = ['status', 'state', 'meter', 'error'];
 
 /** The result of a request that was not sent, or whose socket closed first. */
 export const OFFLINE = {error: 'offline'};

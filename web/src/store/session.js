@@ -54,7 +54,12 @@ function handleEvent(event, payload) {
   if (event === 'meter') {
     applyMeterFrame(payload);
   } else if (event === 'status') {
-    setState({status: payload});
+    setState({status: payload, isBridgeFull: false});
+  } else if (event === 'error') {
+    // Every other failure also arrives as its request's acknowledgement.
+    if (payload.code === 'too_many_clients' && payload.event === 'connect') {
+      setState({isBridgeFull: true});
+    }
   } else {
     applyState(payload);
     if (payload.isSnapshot) {

@@ -16,6 +16,8 @@ const useSessionStore = create(() => ({
   /** Whether the state is current and requests are accepted. */
   isOnline: false,
   isReconnecting: false,
+  /** Whether the bridge closed the last socket because it has too many clients. */
+  isBridgeFull: false,
 }));
 
 export default useSessionStore;

@@ -1,5 +1,5 @@
 import lockIcon from '@material-design-icons/svg/filled/lock.svg?raw';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Link} from 'wouter';
 import locale from '../../assets/locales/pin.json';
@@ -10,6 +10,7 @@ import Icon from '../../components/Icon';
 import TextField from '../../components/TextField';
 import useCountdown from '../../hooks/useCountdown';
 import {authenticate} from '../../store/session';
+import useSessionStore from '../../store/useSessionStore';
 import {registerLocale} from '../../utils/i18n';
 import {describeError} from '../../utils/messages';
 import styles from './PinEntry.module.css';
@@ -26,6 +27,15 @@ export default function PinEntry() {
   const [isChecking, setIsChecking] = useState(false);
   const [lockSeconds, startLock] = useCountdown();
   const isLocked = lockSeconds > 0;
+  const isPinCleared = useSessionStore(
+    state => state.status?.pinRequired === false,
+  );
+
+  useEffect(() => {
+    if (isPinCleared) {
+      authenticate();
+    }
+  }, [isPinCleared]);
 
   async function submitPin(event) {
     event.preventDefault();

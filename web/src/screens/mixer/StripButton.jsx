@@ -8,7 +8,7 @@ function clickOnSecondaryTouch(event) {
   const isInside = event.currentTarget.contains(
     document.elementFromPoint(clientX, clientY),
   );
-  if (event.touches.length > 0 && isInside && event.cancelable) {
+  if (event.touches.length > 0 && isInside) {
     event.preventDefault();
     event.currentTarget.click();
   }
