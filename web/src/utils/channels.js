@@ -34,16 +34,21 @@ export function listChannelIds(profile, section) {
 
 /**
  * Returns how a channel is shown: its short `label` (`In 3`), and its `name`
- * and `colour`, with defaults for those that the engineer has not chosen.
+ * and `colour`, with defaults for those that the engineer has not chosen. A
+ * model's own label (`Stereo In`) replaces both defaults.
  */
 export function describeChannel(channelId) {
   const {section, number} = parseChannelId(channelId);
   const customName = getValue(`${channelId}.name`);
+  const modelLabel = getValue('profile')?.channelLabels?.[channelId];
   return {
     section,
     number,
-    label: i18next.t(`channelLabels.${section}`, {number}),
-    name: customName || i18next.t(`channelNames.${section}`, {number}),
+    label: modelLabel ?? i18next.t(`channelLabels.${section}`, {number}),
+    name:
+      customName ||
+      modelLabel ||
+      i18next.t(`channelNames.${section}`, {number}),
     isNamed: Boolean(customName),
     colour: getValue(`${channelId}.colour`) || DEFAULT_COLOURS[section],
   };

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import useControl from '../../hooks/useControl';
+import getBusLabel from './getBusLabel';
 import StripButton from './StripButton';
 
 /** The switch of a channel's send, which replaces its mute in Sends on Fader. */
@@ -8,7 +9,7 @@ export default function SendButton({channelId, busNumber, name, className}) {
   const control = useControl(`${channelId}.sendOn.${busNumber}`);
   return (
     <StripButton
-      label={t('strip.sendOnLabel', {name, busNumber})}
+      label={t('strip.sendOnLabel', {name, bus: getBusLabel(busNumber)})}
       control={control}
       tone="send"
       className={className}>

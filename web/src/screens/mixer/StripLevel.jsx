@@ -5,6 +5,7 @@ import Meter from '../../components/Meter';
 import useLevelControl from '../../hooks/useLevelControl';
 import {useCapability} from '../../hooks/useProfile';
 import ClipIndicator from './ClipIndicator';
+import getBusLabel from './getBusLabel';
 import LevelReadout from './LevelReadout';
 import styles from './StripLevel.module.css';
 
@@ -21,7 +22,11 @@ export default function StripLevel({
   const control = useLevelControl(channelId, busNumber);
   const isMetered = useCapability('meters') && hasMeter;
   const label = useMemo(
-    () => t(busNumber ? 'strip.send' : 'strip.fader', {name, busNumber}),
+    () =>
+      t(busNumber ? 'strip.send' : 'strip.fader', {
+        name,
+        bus: getBusLabel(busNumber),
+      }),
     [t, name, busNumber],
   );
   const meter = useMemo(

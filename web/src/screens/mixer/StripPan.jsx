@@ -5,6 +5,7 @@ import useControl from '../../hooks/useControl';
 import useValue from '../../hooks/useValue';
 import {formatPan, UNKNOWN_TEXT} from '../../utils/format';
 import {createLinearScale} from '../../utils/scales';
+import getBusLabel from './getBusLabel';
 import styles from './StripPan.module.css';
 
 const PAN_SCALE = createLinearScale(-63, 63);
@@ -29,7 +30,10 @@ export default function StripPan({channelId, busNumber, name, colour}) {
   const missingText = control.isUnknown ? UNKNOWN_TEXT : '–';
   return (
     <SliderTrack
-      label={t(isSendPan ? 'strip.sendPan' : 'strip.pan', {name, busNumber})}
+      label={t(isSendPan ? 'strip.sendPan' : 'strip.pan', {
+        name,
+        bus: getBusLabel(busNumber),
+      })}
       control={
         busNumber && !isSendPan ? {...control, isDisabled: true} : control
       }
