@@ -10,7 +10,6 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"longthrow/server/api"
-	"longthrow/server/internal/console"
 	"longthrow/server/internal/hub"
 	"longthrow/server/internal/setup"
 )
@@ -71,19 +70,11 @@ func abortWithCode(c *gin.Context, code, format string, arguments ...any) {
 
 // abortWithError answers with the code that stands for err.
 func abortWithError(c *gin.Context, err error) {
-	refusal, isRefusal := errors.AsType[*hub.Error](err)
-	switch {
-	case isRefusal:
-		abortWithCode(c, refusal.Code, "%s", refusal.Message)
-	case errors.Is(err, console.ErrDisconnected):
-		abortWithCode(c, hub.CodeConsoleDisconnected, "%v", err)
-	case errors.Is(err, console.ErrUnsupported):
-		abortWithCode(c, hub.CodeUnsupported, "%v", err)
-	case errors.Is(err, setup.ErrInvalidArgument):
-		abortWithCode(c, codeInvalidRequest, "%v", err)
-	default:
-		abortWithCode(c, codeInternalError, "%v", err)
+	refusal := hub.ConvertError(err)
+	if errors.Is(err, setup.ErrInvalidArgument) {
+		refusal.Code = codeInvalidRequest
 	}
+	abortWithCode(c, refusal.Code, "%s", refusal.Message)
 }
 
 // respondWithoutContent answers 204, or reports err.

@@ -27,7 +27,8 @@ func (c *client) authenticate(received event) {
 	c.stopWatching()
 	c.sessionLifetime = session.Lifetime
 	c.stopWatching = context.AfterFunc(session.Lifetime, c.socket.close)
-	c.acknowledge(received.eventHeader, map[string]any{"clientId": c.hubClient.ID, "token": session.Token})
+	result, _ := json.Marshal(map[string]string{"clientId": c.hubClient.ID, "token": session.Token}) // Strings always encode.
+	c.acknowledge(received.eventHeader, result)
 	c.server.hub.Join(c.hubClient, hub.Identity{SessionID: session.ID, Role: session.Role, Name: name})
 }
 

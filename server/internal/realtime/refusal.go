@@ -2,7 +2,6 @@ package realtime
 
 import (
 	"encoding/json"
-	"maps"
 
 	"longthrow/server/internal/hub"
 )
@@ -28,14 +27,10 @@ func (l *limit) newError(code string) *hub.Error {
 	return refusal
 }
 
-// refuse answers a request that does not reach the hub, in the hub's format.
+// refuse answers a request that does not reach the hub.
 func (c *client) refuse(request eventHeader, refusal *hub.Error) {
-	errorEvent := map[string]any{"code": refusal.Code, "message": refusal.Message, "event": request.name}
-	maps.Copy(errorEvent, refusal.Details)
-	c.Send("error", encodeObject(errorEvent))
-
-	result := map[string]any{"error": refusal.Code}
-	maps.Copy(result, refusal.Details)
+	result, errorEvent := refusal.Encode(request.name, "")
+	c.Send("error", errorEvent)
 	c.acknowledge(request, result)
 }
 
@@ -44,13 +39,8 @@ func (c *client) refuseConnection(reached *limit) {
 	c.socket.close()
 }
 
-func (c *client) acknowledge(request eventHeader, result map[string]any) {
+func (c *client) acknowledge(request eventHeader, result json.RawMessage) {
 	if request.needsAck {
-		c.socket.send(encodeAck(request.ackID, encodeObject(result)))
+		c.socket.send(encodeAck(request.ackID, result))
 	}
-}
-
-func encodeObject(object map[string]any) json.RawMessage {
-	encoded, _ := json.Marshal(object) // It holds only strings and integers.
-	return encoded
 }
