@@ -3,7 +3,6 @@ package console_test
 import (
 	"fmt"
 	"math/rand/v2"
-	"sync"
 	"testing"
 	"time"
 
@@ -19,15 +18,10 @@ func TestBridgeAndConsoleAgreeAfterAnyInterleaving(t *testing.T) {
 		t.Run(fmt.Sprint("seed ", seed), func(t *testing.T) {
 			runSynced(t, "vs-2480", func(t *testing.T, h *harness) {
 				random, lossRandom := rand.New(rand.NewPCG(seed, 1)), rand.New(rand.NewPCG(seed, 2))
-				var lossMutex sync.Mutex
 				h.fake.SetBehavior(consoletest.Behavior{
 					EchoDelay:  time.Duration(random.IntN(3)) * 250 * time.Millisecond,
 					ReplyDelay: time.Duration(random.IntN(3)) * 110 * time.Millisecond,
-					IsLost: func(consoletest.Message) bool {
-						lossMutex.Lock()
-						defer lossMutex.Unlock()
-						return lossRandom.IntN(10) == 0
-					},
+					IsLost:     func(consoletest.Message) bool { return lossRandom.IntN(10) == 0 },
 				})
 				for range 300 {
 					path, raw := paths[random.IntN(len(paths))], -random.IntN(4)

@@ -23,6 +23,7 @@ type unverifiedWrite struct {
 	// earlierValues are those that the console would hold if the last writes were lost.
 	earlierValues []roland.Value
 	isResend      bool
+	isAtomic      bool
 }
 
 // recentWrite lets a DT1 from the console be recognised as a possible echo.
@@ -52,7 +53,7 @@ func (l *Link) takeWrite(head *item) []byte {
 // listAdjacentWrites returns head with its pending neighbours, in address order.
 func (l *Link) listAdjacentWrites(head *item) []*item {
 	run := []*item{head}
-	if head.isResend {
+	if head.isResend && !head.isAtomic {
 		return run
 	}
 	parameters := head.parameter.Block.Parameters
@@ -61,7 +62,8 @@ func (l *Link) listAdjacentWrites(head *item) []*item {
 	horizon := time.Now().Add(readinessLookahead)
 	canJoin := func(index, first, last int) bool {
 		queued := l.pending[parameters[index]]
-		return queued != nil && !queued.isResend && queued.rank <= head.rank && !l.getItemReadyTime(queued).After(horizon) &&
+		return queued != nil && queued.isResend == head.isResend && queued.isAtomic == head.isAtomic &&
+			queued.rank <= head.rank && !l.getItemReadyTime(queued).After(horizon) &&
 			parameters[last].EndAddress()-parameters[first].Address <= maxDataSetSize
 	}
 	for first > 0 && parameters[first-1].EndAddress() == parameters[first].Address && canJoin(first-1, first-1, last) {
@@ -89,7 +91,7 @@ func (l *Link) markSent(queued *item) []byte {
 		if earlier := l.unverified[parameter]; earlier != nil {
 			earlierValues = earlier.earlierValues[max(0, len(earlier.earlierValues)-maxEarlierValues+1):]
 		}
-		l.unverified[parameter] = &unverifiedWrite{queued.class, queued.ownerID, append(earlierValues, queued.previous), queued.isResend}
+		l.unverified[parameter] = &unverifiedWrite{queued.class, queued.ownerID, append(earlierValues, queued.previous), queued.isResend, queued.isAtomic}
 		l.scheduleRead(parameter.Block, readBackDelay)
 		l.schedulePartnerReads(parameter)
 	}

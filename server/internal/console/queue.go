@@ -43,6 +43,7 @@ type item struct {
 	previous roland.Value
 	wasKnown bool
 	isResend bool
+	isAtomic bool
 }
 
 // classQueue holds the items of one class, with its owners in round-robin order.

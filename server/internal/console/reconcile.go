@@ -87,7 +87,10 @@ func (l *Link) reconcileReading(changes []Change, read reading) []Change {
 	}
 	if sent != nil && read.Value != current.value {
 		if !sent.isResend && (!read.isInRange || slices.Contains(sent.earlierValues, read.Value)) {
-			l.addPending(&item{class: sent.class, ownerID: sent.ownerID, parameter: parameter, previous: read.Value, wasKnown: read.isInRange, isResend: true})
+			l.addPending(&item{
+				class: sent.class, ownerID: sent.ownerID, parameter: parameter,
+				previous: read.Value, wasKnown: read.isInRange, isResend: true, isAtomic: sent.isAtomic,
+			})
 			return changes
 		}
 		l.failWaiters(parameter)

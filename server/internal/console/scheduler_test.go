@@ -152,6 +152,34 @@ func TestDataSetHoldsAtMostThirtyTwoBytes(t *testing.T) {
 	})
 }
 
+func (h *harness) writeLoopAtomically(from, to int) {
+	writes := []console.Write{
+		console.NewWrite(h.fake.Profile.FindParameter("transport.loopFrom"), from),
+		console.NewWrite(h.fake.Profile.FindParameter("transport.loopTo"), to),
+	}
+	require.NoError(h.t, query(h, func() error {
+		return h.link.Write(console.Batch{Writes: writes, Class: console.ClassEngineer, IsAtomic: true})
+	}))
+	wait(settleDuration)
+}
+
+func TestAtomicBatchIncludesItsUnchangedValue(t *testing.T) {
+	runSynced(t, "vs-2480", func(t *testing.T, h *harness) {
+		h.writeLoopAtomically(0, 9000)
+
+		assert.Equal(t, []string{"transport.loopFrom", "transport.loopTo"}, h.listWrites()[0].Paths)
+	})
+}
+
+func TestLostAtomicBatchIsResentInOneDataSet(t *testing.T) {
+	runSynced(t, "vs-2480", func(t *testing.T, h *harness) {
+		h.loseWrites(1)
+		h.writeLoopAtomically(3000, 9000)
+
+		assert.Equal(t, []string{"transport.loopFrom", "transport.loopTo"}, h.listWrites()[0].Paths)
+	})
+}
+
 func TestBulkChangeGetsQuieterBeforeItGetsLouder(t *testing.T) {
 	runSynced(t, "vs-2480", func(t *testing.T, h *harness) {
 		h.writeAs(console.ClassBulk, "scene", "inputs.1.fader", 30, "inputs.2.pan", 10, "inputs.3.mute", 1, "inputs.4.fader", -30)

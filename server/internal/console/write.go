@@ -28,6 +28,8 @@ type Batch struct {
 	// IsOrdered sends mutes and level decreases first, and unmutes and increases
 	// last. ClassMusician and ClassBulk are always ordered.
 	IsOrdered bool
+	// IsAtomic sends adjacent writes in one DT1, unchanged ones included, and resends them together.
+	IsAtomic bool
 }
 
 // Write applies the batch to the bridge's values at once, notifies the observers,
@@ -93,7 +95,7 @@ func (l *Link) queueWrite(changes []Change, write Write, batch Batch) []Change {
 	value, _ := parameter.Decode(data)
 	current := l.entries[parameter.Index]
 	queued := l.pending[parameter]
-	if queued == nil && current.isKnown && current.value == value {
+	if queued == nil && current.isKnown && current.value == value && !batch.IsAtomic {
 		return changes
 	}
 	switch {
@@ -105,7 +107,7 @@ func (l *Link) queueWrite(changes []Change, write Write, batch Batch) []Change {
 		queued.class, queued.ownerID = batch.Class, batch.OwnerID
 		l.addPending(queued)
 	}
-	queued.isResend = false
+	queued.isResend, queued.isAtomic = false, batch.IsAtomic
 	queued.rank = rankFirst
 	if batch.IsOrdered || queued.class >= ClassMusician {
 		queued.rank = rankByLoudness(queued, value)

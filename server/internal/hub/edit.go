@@ -15,9 +15,10 @@ type Edit struct {
 	// Class and OwnerID default to the class of the client's role and to its id.
 	Class   console.Class
 	OwnerID string
-	// Tag and IsOrdered are those of console.Batch.
+	// Tag, IsOrdered and IsAtomic are those of console.Batch.
 	Tag       string
 	IsOrdered bool
+	IsAtomic  bool
 
 	// IsIndirect marks an edit that reaches channels the user is not touching: a group, a paste, an undo.
 	IsIndirect bool
@@ -70,7 +71,10 @@ func (h *Hub) Apply(request *Request, edit Edit) error {
 		}
 	}
 	applied := AppliedEdit{Edit: edit, Changes: h.listChanges(edit.Writes), PreviousValues: h.Values.store(edit.Values)}
-	err := h.Console.Write(console.Batch{Writes: edit.Writes, Class: edit.Class, OwnerID: edit.OwnerID, Tag: edit.Tag, IsOrdered: edit.IsOrdered})
+	err := h.Console.Write(console.Batch{
+		Writes: edit.Writes, Class: edit.Class, OwnerID: edit.OwnerID,
+		Tag: edit.Tag, IsOrdered: edit.IsOrdered, IsAtomic: edit.IsAtomic,
+	})
 	if err != nil {
 		return err
 	}

@@ -9,6 +9,8 @@ import (
 	"strings"
 )
 
+//go:generate go run ./consoledoc ../../../docs/consoles.md
+
 // The files are part of the program and a test loads them all, so a fault in one panics.
 //
 //go:embed profiles

@@ -33,7 +33,7 @@ func (m Message) Hex() string {
 	return fmt.Sprintf("% X", []byte(m.Message))
 }
 
-// Behavior changes how the console acts. The functions run with the console unlocked.
+// Behavior changes how the console acts. The functions run one at a time, and may call the console.
 type Behavior struct {
 	// IsSilent makes it transmit nothing.
 	IsSilent bool
@@ -51,6 +51,9 @@ type Behavior struct {
 type Console struct {
 	Profile *roland.Profile
 	Codec   roland.Codec
+
+	// receiveMutex makes the functions of a Behavior run one at a time.
+	receiveMutex sync.Mutex
 
 	mutex       sync.Mutex
 	behavior    Behavior
@@ -167,6 +170,8 @@ func (p port) Send(frame []byte) {
 }
 
 func (c *Console) receive(frame midi.Message) {
+	c.receiveMutex.Lock()
+	defer c.receiveMutex.Unlock()
 	exclusive, err := c.Codec.Decode(frame)
 	message := Message{Message: frame, ReceivedAt: time.Now(), IsRequest: exclusive.IsRequest || midi.IsIdentityRequest(frame)}
 	writes := c.decodeWrites(frame, exclusive)
