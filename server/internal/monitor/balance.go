@@ -44,6 +44,8 @@ type Source struct {
 	Base int `json:"base"`
 	// RawSend is the console's value from which Base was computed, in 0.1 dB.
 	RawSend int `json:"rawSend"`
+	// RawSides holds the sends to a linked pair's two buses if they differ. RawSend is the higher one.
+	RawSides []int `json:"rawSides,omitempty"`
 }
 
 func newBalance(meChannelIDs []string) Balance {
@@ -78,25 +80,59 @@ func scaleBase(base, level int) int {
 	return int(math.Round(float64(base*level) / maxLevel))
 }
 
-// computeSend returns the channel's raw send: clamp(round(base * level / 127 + trim)) as a step.
-// It returns false while the send is unknown.
-func (b Balance) computeSend(channelID string) (rawSend int, isKnown bool) {
+// computeSends returns the channel's raw send to each of busCount buses, or nil while it is unknown.
+// As a step, the send is clamp(round(base * level / 127 + trim)).
+func (b Balance) computeSends(channelID string, busCount int) []int {
 	source, isKnown := b.Sources[channelID]
-	step := clamp(scaleBase(source.Base, b.getLevel(channelID))+b.Trims[channelID], 0, roland.MaxStep)
-	if step == roland.ConvertLevelToStep(source.RawSend) {
-		return source.RawSend, isKnown
+	if !isKnown {
+		return nil
 	}
-	return roland.ConvertStepToLevel(step), isKnown
+	step := clamp(scaleBase(source.Base, b.getLevel(channelID))+b.Trims[channelID], 0, roland.MaxStep)
+	sourceStep := roland.ConvertLevelToStep(source.RawSend)
+	rawSends := slices.Repeat([]int{source.RawSend}, busCount)
+	if len(source.RawSides) == busCount {
+		copy(rawSends, source.RawSides)
+	}
+	for index, rawSend := range rawSends {
+		switch {
+		case step == sourceStep:
+		case rawSend == source.RawSend:
+			rawSends[index] = roland.ConvertStepToLevel(step)
+		default:
+			rawSends[index] = roland.ConvertStepToLevel(step * roland.ConvertLevelToStep(rawSend) / max(sourceStep, 1))
+		}
+	}
+	return rawSends
 }
 
-// adoptSend changes the channel's base so that computeSend returns rawSend. What the base cannot hold goes to the trim.
-func (b Balance) adoptSend(channelID string, rawSend int) {
-	step, level, base := roland.ConvertLevelToStep(rawSend), b.getLevel(channelID), b.Sources[channelID].Base
-	if level > 0 {
-		base = clamp(int(math.Round(float64((step-b.Trims[channelID])*maxLevel)/float64(level))), 0, maxBase)
+// adoptSends changes the channel's base so that computeSends returns rawSends, which is nil
+// for an unknown send. What the base cannot hold goes to the trim.
+func (b Balance) adoptSends(channelID string, rawSends []int) {
+	if rawSends == nil {
+		delete(b.Sources, channelID)
+		delete(b.Trims, channelID)
+		return
 	}
-	b.Sources[channelID] = Source{Base: base, RawSend: rawSend}
-	b.setTrim(channelID, step-scaleBase(base, level))
+	source := Source{Base: b.Sources[channelID].Base, RawSend: slices.Max(rawSends)}
+	if slices.Min(rawSends) != source.RawSend {
+		source.RawSides = rawSends
+	}
+	step, level := roland.ConvertLevelToStep(source.RawSend), b.getLevel(channelID)
+	if level > 0 {
+		if step == 0 {
+			// Otherwise a negative trim would leave a base that the fader could make audible again.
+			delete(b.Trims, channelID)
+		}
+		source.Base = clamp(int(math.Round(float64((step-b.Trims[channelID])*maxLevel)/float64(level))), 0, maxBase)
+	}
+	b.Sources[channelID] = source
+	b.setTrim(channelID, step-scaleBase(source.Base, level))
+}
+
+// isSilent reports whether the channel's send is known, and silent at every position of its fader.
+func (b Balance) isSilent(channelID string) bool {
+	source, isKnown := b.Sources[channelID]
+	return isKnown && source.Base == 0 && b.Trims[channelID] <= 0
 }
 
 func (b Balance) setTrim(channelID string, trim int) {
@@ -119,6 +155,10 @@ func (b Balance) validate() error {
 	for channelID, source := range b.Sources {
 		errs = append(errs, checkRange("base of "+channelID, source.Base, 0, maxBase))
 		errs = append(errs, checkRange("rawSend of "+channelID, source.RawSend, roland.SilentLevel, roland.MaxLevel))
+		errs = append(errs, checkRange("rawSides length of "+channelID, len(source.RawSides), 0, 2))
+		for _, rawSide := range source.RawSides {
+			errs = append(errs, checkRange("rawSides of "+channelID, rawSide, roland.SilentLevel, source.RawSend))
+		}
 	}
 	for channelID, pan := range b.Pans {
 		errs = append(errs, checkRange("pan of "+channelID, pan, -maxPan, maxPan))
@@ -137,4 +177,9 @@ func checkChannelIDs(channelIDs []string) error {
 
 func clamp(value, minimum, maximum int) int {
 	return min(max(value, minimum), maximum)
+}
+
+// roundWithin converts a client's number, which may be fractional or far out of range.
+func roundWithin(value float64, minimum, maximum int) int {
+	return int(math.Round(min(max(value, float64(minimum)), float64(maximum))))
 }

@@ -1,0 +1,205 @@
+package monitor
+
+import (
+	"slices"
+
+	"longthrow/server/internal/console"
+	"longthrow/server/internal/hub"
+	"longthrow/server/internal/roland"
+)
+
+// followChanges keeps the balances equal to the console when something else moves a send.
+func (s *Service) followChanges(changes []console.Change) {
+	var changedBuses [maxBusNumber + 1]bool
+	for _, change := range changes {
+		switch parameter := change.Parameter; {
+		case change.Source == console.SourceWrite && change.Tag == writeTag:
+			s.markSendChanged(parameter)
+		case parameter.Category == roland.CategorySend:
+			for _, bus := range s.listAffectedBuses(parameter) {
+				changedBuses[bus] = true
+				s.cancelMovesOf(parameter, bus)
+			}
+		case parameter.Category == roland.CategoryBus && parameter.Section() == "auxPairs":
+			for _, bus := range listPairBuses(parameter.Number) {
+				changedBuses[bus] = true
+				s.writers[bus].cancelMoves()
+			}
+			s.markOverviewStale()
+		case parameter.Category == roland.CategoryRouting || slices.Contains([]string{"aux", "outputs", "options"}, parameter.Section()):
+			s.markOverviewStale()
+		}
+	}
+	for bus, isChanged := range changedBuses {
+		if isChanged {
+			s.followBus(bus)
+		}
+	}
+}
+
+// listAffectedBuses returns the buses that a send's level, switch or pan belongs to.
+func (s *Service) listAffectedBuses(parameter *roland.Parameter) []int {
+	pattern, numbers := hub.ParsePath(parameter.Field())
+	if pattern == "sendPans.*" && s.link.FindParameter(getLinkPath(1)) != nil {
+		return listPairBuses(numbers[0])
+	}
+	return numbers
+}
+
+func (s *Service) cancelMovesOf(parameter *roland.Parameter, bus int) {
+	if feed := findSend(s.link, parameter.InstancePath, bus); parameter == feed.level || parameter == feed.onSwitch {
+		s.writers[s.listMixBuses(bus)[0]].cancelMove(feed)
+	}
+}
+
+func (s *Service) markSendChanged(parameter *roland.Parameter) {
+	if held := s.findClaimOn(s.listMixBuses(s.listAffectedBuses(parameter)[0])); held != nil {
+		s.markChanged(held)
+	}
+}
+
+func (s *Service) followBus(bus int) {
+	if held := s.findClaimOn(s.listMixBuses(bus)); held != nil {
+		s.followClaim(held)
+	}
+}
+
+// followClaim adopts the sends that differ from the claim's balance. During a sync the
+// balance stays as it was, so that finishSync can tell whether it was overwritten.
+func (s *Service) followClaim(held *claim) {
+	if s.link.State() == console.StateConnected && s.adoptConsole(held, s.link.GetValue) {
+		held.MixID = ""
+	}
+	s.markChanged(held)
+}
+
+// adoptConsole makes the balance agree with read, and reports whether a send that it knew has changed.
+func (s *Service) adoptConsole(held *claim, read valueReader) (hasChanged bool) {
+	buses := s.listClaimedBuses(held)
+	writer, maxRawSend := s.writers[buses[0]], s.getMaxRawSend(buses)
+	clear(held.Balance.Pans)
+	for _, source := range s.listChannels(buses) {
+		actual := listIntendedLevels(writer, source, read)
+		expected := held.Balance.computeSends(source.id, len(buses))
+		isExpected := func(rawSend, actualRawSend int) bool {
+			return limitSend(rawSend, actualRawSend, maxRawSend) == actualRawSend
+		}
+		if !slices.EqualFunc(expected, actual, isExpected) {
+			held.Balance.adoptSends(source.id, actual)
+			hasChanged = hasChanged || expected != nil
+		}
+		if pan, isKnown := s.getPan(source.pan); isKnown {
+			held.Balance.Pans[source.id] = pan
+		}
+	}
+	return hasChanged
+}
+
+// listIntendedLevels returns the channel's raw send to each bus, or nil if one is unknown.
+func listIntendedLevels(writer *sendWriter, source channel, read valueReader) []int {
+	levels := make([]int, len(source.sends))
+	for index, feed := range source.sends {
+		level, isKnown := writer.getIntendedLevel(feed, read)
+		if !isKnown {
+			return nil
+		}
+		levels[index] = level
+	}
+	return levels
+}
+
+func (s *Service) followEvent(event console.Event) {
+	switch event.Kind {
+	case console.EventProfileChanged, console.EventLost, console.EventSyncStarted:
+		for _, writer := range s.writers[1:] {
+			writer.cancelMoves()
+		}
+		s.releaseClaimsOfOtherModels()
+		s.revertAdoptions(event.Overwritten)
+		s.markClaimsChanged()
+	case console.EventSynced:
+		s.finishSync()
+	default:
+		s.markOverviewStale()
+	}
+}
+
+func (s *Service) releaseClaimsOfOtherModels() {
+	for _, held := range slices.Clone(s.claims) {
+		if profile := s.link.Profile(); profile != nil && held.ModelID != profile.ID {
+			s.removeClaim(held, reasonConsoleChanged)
+		}
+	}
+}
+
+// revertAdoptions takes back the changes that were adopted before they were recognised as a scene recall.
+func (s *Service) revertAdoptions(earlierValues map[*roland.Parameter]roland.Value) {
+	if len(earlierValues) == 0 {
+		return
+	}
+	for _, held := range s.claims {
+		s.adoptConsole(held, func(parameter *roland.Parameter) (roland.Value, bool) {
+			if value, isFound := earlierValues[parameter]; isFound {
+				return value, true
+			}
+			return s.link.GetValue(parameter)
+		})
+	}
+}
+
+// finishSync adopts what the sync has read, and keeps each balance that it overwrote for "Restore my mix".
+func (s *Service) finishSync() {
+	for _, held := range s.claims {
+		earlier := held.Balance.clone()
+		if !s.adoptConsole(held, s.link.GetValue) {
+			continue
+		}
+		held.MixID = ""
+		if held.Overwritten == nil || held.IsAdjusted {
+			s.setOverwritten(held, &earlier)
+		}
+	}
+	s.markClaimsChanged()
+}
+
+func (s *Service) setOverwritten(held *claim, balance *Balance) {
+	held.Overwritten, held.IsAdjusted = balance, false
+	s.markChanged(held)
+	s.markOverviewStale()
+}
+
+func (s *Service) handleRestore(request *hub.Request, payload busPayload) (any, error) {
+	held, err := s.getWritableClaim(request, payload.AuxBusID)
+	if err != nil {
+		return nil, err
+	}
+	if held.Overwritten == nil {
+		return nil, hub.NewError(hub.CodeNotFound, "the mix on bus %d was not overwritten", held.Bus)
+	}
+	return nil, s.recallBalance(held, *held.Overwritten)
+}
+
+func (s *Service) handleRestoreAll(*hub.Request, struct{}) (any, error) {
+	if err := s.checkConnected(); err != nil {
+		return nil, err
+	}
+	for _, held := range s.claims {
+		if held.Overwritten == nil {
+			continue
+		}
+		if err := s.recallBalance(held, *held.Overwritten); err != nil {
+			return nil, err
+		}
+	}
+	return nil, nil
+}
+
+// handleDismissRestore withdraws the offer from the musician who asks, or for an engineer from everyone.
+func (s *Service) handleDismissRestore(request *hub.Request, _ struct{}) (any, error) {
+	for _, held := range s.claims {
+		if request.Client.Role == hub.Engineer || held.SessionID == request.Client.SessionID {
+			s.setOverwritten(held, nil)
+		}
+	}
+	return nil, nil
+}

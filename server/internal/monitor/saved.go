@@ -1,0 +1,175 @@
+package monitor
+
+import (
+	"context"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+
+	"longthrow/server/internal/hub"
+)
+
+type mixPayload struct {
+	busPayload
+	ID   string `json:"id"`
+	Name string `json:"name"`
+}
+
+type saveResult struct {
+	ID string `json:"id"`
+}
+
+// handleSave stores the current mix as a new one, or with an id over the musician's earlier one.
+func (s *Service) handleSave(request *hub.Request, payload mixPayload) error {
+	held, err := s.getOwnClaim(request, payload.AuxBusID)
+	if err != nil {
+		return err
+	}
+	name, err := hub.CleanRequiredName(payload.Name)
+	if err != nil {
+		return err
+	}
+	mix := Mix{
+		ID: payload.ID, ProjectID: s.hub.GetProjectID(), Owner: held.MusicianName, Name: name,
+		AuxBusID: held.Bus, SavedAt: time.Now(), Balance: held.Balance.clone(),
+	}
+	store := s.buildMixUpdate(mix.ID, mix.Owner, func(stored *Mix) { *stored = mix })
+	if mix.ID == "" {
+		mix.ID = uuid.NewString()
+		store = func(ctx context.Context) error {
+			return s.repository.CreateMonitorMix(ctx, mix, func(owners []string) error { return checkMixLimits(owners, mix.Owner) })
+		}
+	}
+	s.changeMixes(store, func(err error) {
+		if err == nil {
+			held.MixID = mix.ID
+			s.markChanged(held)
+		}
+		request.Respond(saveResult{ID: mix.ID}, err)
+	})
+	return nil
+}
+
+func checkMixLimits(owners []string, owner string) error {
+	if len(owners) >= MaxMixes {
+		return hub.NewLimitError("monitorMixes", MaxMixes)
+	}
+	if own := slices.DeleteFunc(owners, func(other string) bool { return !IsSameName(other, owner) }); len(own) >= MaxMixesPerMusician {
+		return hub.NewLimitError("monitorMixesPerMusician", MaxMixesPerMusician)
+	}
+	return nil
+}
+
+func (s *Service) handleRecall(request *hub.Request, payload mixPayload) error {
+	held, err := s.getOwnClaim(request, payload.AuxBusID)
+	if err != nil {
+		return err
+	}
+	var mix Mix
+	owner := held.MusicianName
+	s.hub.Loop.Offload(func(ctx context.Context) (err error) {
+		mix, err = s.loadOwnMix(ctx, payload.ID, owner)
+		return err
+	}, func(err error) {
+		if err = hub.NewStorageError(err); err == nil {
+			err = s.recallMix(request, mix)
+		}
+		request.Respond(nil, err)
+	})
+	return nil
+}
+
+// recallMix looks the claim up again, because it may have changed while mix was being loaded.
+func (s *Service) recallMix(request *hub.Request, mix Mix) error {
+	held, err := s.getWritableClaim(request, 0)
+	if err != nil {
+		return err
+	}
+	if err := s.recallBalance(held, mix.Balance); err != nil {
+		return err
+	}
+	held.MixID = mix.ID
+	return nil
+}
+
+func (s *Service) handleRename(request *hub.Request, payload mixPayload) error {
+	held, err := s.getOwnClaim(request, payload.AuxBusID)
+	if err != nil {
+		return err
+	}
+	name, err := hub.CleanRequiredName(payload.Name)
+	if err != nil {
+		return err
+	}
+	rename := s.buildMixUpdate(payload.ID, held.MusicianName, func(stored *Mix) { stored.Name = name })
+	s.changeMixes(rename, func(err error) { request.Respond(nil, err) })
+	return nil
+}
+
+func (s *Service) handleDelete(request *hub.Request, payload mixPayload) error {
+	held, err := s.getOwnClaim(request, payload.AuxBusID)
+	if err != nil {
+		return err
+	}
+	owner := held.MusicianName
+	s.changeMixes(func(ctx context.Context) error {
+		if _, err := s.loadOwnMix(ctx, payload.ID, owner); err != nil {
+			return err
+		}
+		return s.repository.DeleteMonitorMix(ctx, payload.ID)
+	}, func(err error) { request.Respond(nil, err) })
+	return nil
+}
+
+// loadOwnMix runs off the event loop.
+func (s *Service) loadOwnMix(ctx context.Context, id, owner string) (Mix, error) {
+	mix, isFound, err := s.repository.FindMonitorMix(ctx, id)
+	switch {
+	case err != nil:
+		return Mix{}, err
+	case !isFound:
+		return Mix{}, hub.NewError(hub.CodeNotFound, "monitor mix %.40q does not exist", id)
+	case !IsSameName(mix.Owner, owner):
+		return Mix{}, hub.NewError(hub.CodeForbidden, "monitor mix %s belongs to another musician", id)
+	}
+	return mix, nil
+}
+
+// buildMixUpdate returns the job that applies change to one of owner's stored mixes.
+func (s *Service) buildMixUpdate(id, owner string, change func(stored *Mix)) func(context.Context) error {
+	return func(ctx context.Context) error {
+		mix, err := s.loadOwnMix(ctx, id, owner)
+		if err != nil {
+			return err
+		}
+		change(&mix)
+		return s.repository.UpdateMonitorMix(ctx, mix)
+	}
+}
+
+// changeMixes runs job off the event loop, and calls done when the list of mixes shows its result.
+func (s *Service) changeMixes(job func(context.Context) error, done func(error)) {
+	var mixes []Mix
+	projectID := s.hub.GetProjectID()
+	s.hub.Loop.Offload(func(ctx context.Context) (err error) {
+		if err = job(ctx); err == nil {
+			mixes, err = s.repository.ListMonitorMixes(ctx, projectID)
+		}
+		return err
+	}, func(err error) {
+		if err == nil {
+			s.mixes = mixes
+			s.markOverviewStale()
+		}
+		done(hub.NewStorageError(err))
+	})
+}
+
+func (s *Service) reloadMixes() {
+	s.changeMixes(func(context.Context) error { return nil }, func(err error) {
+		if err != nil {
+			s.hub.ReportProblem(hub.CodeStorageFailed, err.Error())
+		}
+	})
+}
