@@ -12,6 +12,8 @@ const SCREEN_OPTIONS = {
   contentStyle: {backgroundColor: colors.background},
 };
 
+export {default as ErrorBoundary} from '../screens/ScreenError';
+
 export const unstable_settings = {anchor: '(tabs)'};
 
 export default function RootLayout() {

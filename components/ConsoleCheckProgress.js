@@ -25,6 +25,13 @@ export default function ConsoleCheckProgress({check}) {
   const resultKey = corruptMessageCount > 0 ? 'damaged' : 'passed';
   const promptKey = `check.prompts.${currentStep?.id ?? resultKey}`;
 
+  function describeStep({id, state, detail}) {
+    if (id === 'replyTime' && check.replyTimeMs !== null) {
+      return t('time.milliseconds', {value: Math.round(check.replyTimeMs)});
+    }
+    return detail || t(`check.states.${state}`);
+  }
+
   function getMark(step) {
     return step === currentStep ? 'pending' : STEP_MARKS[step.state];
   }
@@ -47,7 +54,7 @@ export default function ConsoleCheckProgress({check}) {
             key={step.id}
             icon={STEP_ICONS[step.id]}
             title={t(`check.steps.${step.id}`)}
-            detail={step.detail || t(`check.states.${step.state}`)}
+            detail={describeStep(step)}
             accessory={getMark(step) && <StateMark state={getMark(step)} />}
           />
         ))}

@@ -1,13 +1,16 @@
 import {useRouter} from 'expo-router';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import colors from '../assets/constants/colors';
 import {metrics, sharedStyles} from '../assets/styles/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import ScreenFrame from './ScreenFrame';
 
-/** A title, scrolling content, and a `footer` of actions that stays in view. */
+/** In a shorter window, such as a phone on its side, the footer scrolls with the content. */
+const MIN_HEIGHT_FOR_FIXED_FOOTER = 500;
+
+/** A title, scrolling content, and a `footer` of actions. */
 export default function Screen({
   title,
   hasBackButton,
@@ -17,6 +20,8 @@ export default function Screen({
 }) {
   const {t} = useTranslation();
   const router = useRouter();
+  const isFooterFixed =
+    useWindowDimensions().height >= MIN_HEIGHT_FOR_FIXED_FOOTER;
   return (
     <ScreenFrame>
       <View style={[styles.header, hasBackButton && styles.headerWithBack]}>
@@ -33,8 +38,11 @@ export default function Screen({
         </AppText>
         {titleAccessory}
       </View>
-      <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      <ScrollView contentContainerStyle={styles.content}>
+        {children}
+        {!isFooterFixed && footer}
+      </ScrollView>
+      {isFooterFixed && footer && <View style={styles.footer}>{footer}</View>}
     </ScreenFrame>
   );
 }

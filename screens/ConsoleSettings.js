@@ -43,7 +43,7 @@ function SettingGroup({state, settings}) {
         <ListRow
           key={setting.id}
           title={setting.name}
-          detail={t(`consoleSettings.details.${state}`, {...setting})}
+          detail={t(`consoleSettings.details.${state}`, {...setting}).trim()}
           accessory={mark && <StateMark state={mark} />}
         />
       ))}

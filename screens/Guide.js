@@ -15,7 +15,6 @@ import ScreenFrame from '../components/ScreenFrame';
 import StepList from '../components/StepList';
 import {useServices} from '../hooks/useServices';
 
-const DRAWING_HEIGHT = 150;
 const PAGES = [
   {id: 'equipment', Drawing: EquipmentDrawing},
   {id: 'cabling', Drawing: CablingDrawing},
@@ -33,7 +32,7 @@ function GuidePage({page: {id, Drawing}, width, isCurrent}) {
         </AppText>
         <AppText tone="neutral">{t(`guide.${id}.message`)}</AppText>
         <Card>
-          <Drawing height={DRAWING_HEIGHT} />
+          <Drawing />
         </Card>
         <StepList stepsKey={`guide.${id}.steps`} />
       </ScrollView>
@@ -61,6 +60,11 @@ export default function Guide() {
     setPageIndex(pageIndex + 1);
   }
 
+  // Rotating the phone changes the page width, but not the scroll offset.
+  function realignPager() {
+    pagerRef.current.scrollTo({x: pageIndex * pageWidth, animated: false});
+  }
+
   return (
     <ScreenFrame>
       <View style={styles.header}>
@@ -82,6 +86,7 @@ export default function Guide() {
         pagingEnabled
         showsHorizontalScrollIndicator={false}
         onLayout={({nativeEvent}) => setPageWidth(nativeEvent.layout.width)}
+        onContentSizeChange={realignPager}
         onMomentumScrollEnd={({nativeEvent}) =>
           setPageIndex(Math.round(nativeEvent.contentOffset.x / pageWidth))
         }>

@@ -86,6 +86,7 @@ function ConsoleSection({isRunning, onOpenModal}) {
   const router = useRouter();
   const consoleStatus = useConsoleStatus();
   const effectCount = consoleStatus?.effectCountOverride ?? null;
+  const hasModel = Boolean(consoleStatus?.modelId);
   return (
     <List label={t('checklist.console')}>
       <ListRow
@@ -103,11 +104,11 @@ function ConsoleSection({isRunning, onOpenModal}) {
         icon="auto-awesome"
         title={t('effects.title')}
         detail={
-          effectCount !== null
-            ? t('effects.count', {count: effectCount})
-            : isRunning && t('common.detect')
+          effectCount === null
+            ? t(hasModel ? 'common.detect' : 'settings.needsModel')
+            : t('effects.count', {count: effectCount})
         }
-        isDisabled={!isRunning}
+        isDisabled={!isRunning || !hasModel}
         onPress={() => onOpenModal('effectCount')}
       />
       <ListRow

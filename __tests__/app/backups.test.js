@@ -4,7 +4,7 @@ import {BACKUP_FILES} from '../../dev/phone/sampleData';
 import {SCENARIOS} from '../../dev/phone/scenarios';
 import {pressTexts, renderApp} from './renderApp';
 
-const AUTOMATIC_ROW = /^Automatic, before a restore/;
+const AUTOMATIC_ROW = /^Saved before a restore/;
 const RESTORE_TEXTS = ['Restore from a file', 'Replace and restore'];
 
 function openBackups(scenario, ...texts) {

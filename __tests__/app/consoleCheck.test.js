@@ -60,3 +60,8 @@ test('leaving the screen ends the check', async () => {
   await advanceTime();
   expect(server.check.isRunning).toBe(false);
 });
+
+test('the reply time shows in milliseconds', async () => {
+  await openCheck({check: buildCheck(2, {replyTimeMs: 7.4})});
+  expect(screen.getByText('7 ms')).toBeOnTheScreen();
+});

@@ -106,6 +106,11 @@ test('the effect count override shows in its row', async () => {
   expect(screen.queryByRole('radio')).toBeNull();
 });
 
+test('the effect count waits until the model is known', async () => {
+  await renderApp(SCENARIOS.usbNone, 'Settings');
+  expect(screen.getByRole('button', {name: /Effect proc/})).toBeDisabled();
+});
+
 test('About shows the version', async () => {
   await renderApp({}, 'Settings', 'About Longthrow');
   expect(screen.getByText(`Version ${version}`)).toBeOnTheScreen();

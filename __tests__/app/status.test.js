@@ -91,3 +91,11 @@ test('a stopped bridge can be started', async () => {
   await pressTexts('Start the bridge');
   expect(screen.getByText('Running')).toBeOnTheScreen();
 });
+
+test('a screen that fails to render leaves the bridge running', async () => {
+  const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const {hardware} = await renderApp(SCENARIOS.screenError, 'Status');
+  logError.mockRestore();
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  expect(hardware.getState().server.status).toBe('listening');
+});

@@ -12,14 +12,10 @@ const CABLE_STROKES = {
 };
 
 /** Phone, interface and console. `usb` and `midi` are keys of `CABLE_STROKES`. */
-export default function CablingDrawing({
-  usb = 'working',
-  midi = 'working',
-  height,
-}) {
+export default function CablingDrawing({usb = 'working', midi = 'working'}) {
   const {t} = useTranslation();
   return (
-    <Drawing label={t('drawings.cabling')} height={height}>
+    <Drawing label={t('drawings.cabling')}>
       <Path d="M56 70h42" {...CABLE_STROKES[usb]} />
       <Path
         d="M150 64c32 0 28-16 58-16M150 76c32 0 28 16 58 16"

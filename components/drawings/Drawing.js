@@ -1,8 +1,14 @@
+import {useWindowDimensions} from 'react-native';
 import Svg, {G} from 'react-native-svg';
 import colors from '../../assets/constants/colors';
 
+const MAX_HEIGHT = 140;
+const WINDOW_HEIGHT_FRACTION = 0.18;
+
 /** The 330 by 140 canvas and the line style that all drawings share. */
-export default function Drawing({label, height = 132, children}) {
+export default function Drawing({label, children}) {
+  const windowHeight = useWindowDimensions().height;
+  const height = Math.min(MAX_HEIGHT, windowHeight * WINDOW_HEIGHT_FRACTION);
   return (
     <Svg
       role="img"

@@ -5,10 +5,10 @@ import Drawing from './Drawing';
 import {ConsoleShape, InterfaceShape, WifiShape} from './shapes';
 
 /** A console, an interface, an OTG adapter and a router, laid out side by side. */
-export default function EquipmentDrawing({height}) {
+export default function EquipmentDrawing() {
   const {t} = useTranslation();
   return (
-    <Drawing label={t('drawings.equipment')} height={height}>
+    <Drawing label={t('drawings.equipment')}>
       <ConsoleShape x={12} y={23} faderColor={colors.accent} />
       <Circle cx={32} cy={44} r={7} stroke={colors.secondaryText} />
       <Circle cx={32} cy={92} r={11} stroke={colors.secondaryText} />

@@ -16,10 +16,10 @@ const FUNCTION_KEYS = ['F1', 'F2', 'F3', 'F4', 'F5', 'F6'];
 const MIDI_MENU_KEY = 'F5';
 
 /** The console's MIDI menu with the required values. */
-export default function MenuDrawing({height}) {
+export default function MenuDrawing() {
   const {t} = useTranslation();
   return (
-    <Drawing label={t('drawings.menu')} height={height}>
+    <Drawing label={t('drawings.menu')}>
       <Rect x={50} y={6} width={230} height={98} rx={8} fill={colors.recess} />
       {MENU_ROWS.map(([name, value], index) => (
         <Fragment key={name}>

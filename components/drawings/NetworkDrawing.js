@@ -5,11 +5,11 @@ import Drawing from './Drawing';
 import {FaderBank, PhoneShape, WifiShape} from './shapes';
 
 /** The bridge phone, a router and a tablet, joined or not. */
-export default function NetworkDrawing({isConnected = true, height}) {
+export default function NetworkDrawing({isConnected = true}) {
   const {t} = useTranslation();
   const color = isConnected ? colors.success : colors.accent;
   return (
-    <Drawing label={t('drawings.network')} height={height}>
+    <Drawing label={t('drawings.network')}>
       <PhoneShape x={8} y={27}>
         <Path
           d="M11 22h9v9h-9zM28 22h9v9h-9zM11 39h9v9h-9zM28 39h3v4h6v5h-4"

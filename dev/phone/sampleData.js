@@ -10,9 +10,9 @@ export const NETWORK = {address: '192.168.1.42', kind: 'wifi'};
 export const MODELS = [
   ['vs-2480', 'VS-2480', 'documented'],
   ['vs-2400cd', 'VS-2400CD', 'derived'],
-  ['vs-2000', 'VS-2000', 'derived'],
-  ['vs-1680', 'VS-1680', 'documented'],
-  ['vs-890', 'VS-890', 'documented'],
+  ['vs-2000', 'VS-2000', 'documented'],
+  ['vs-1680', 'VS-1680', 'derived'],
+  ['vs-890', 'VS-890', 'derived'],
 ].map(([id, name, evidence]) => ({id, name, evidence}));
 
 const MIDI_MENU = 'UTILITY > F5 (MIDI)';
@@ -92,7 +92,7 @@ export function buildStatus(overrides = {}) {
 export function buildCheck(passedCount, overrides = {}) {
   const details = {
     identity: 'VS-2480',
-    replyTime: '31 ms',
+    replyTime: '14 replies',
     fader: 'Track 3',
     pan: 'Track 3',
     mute: 'Input 1',
@@ -104,7 +104,7 @@ export function buildCheck(passedCount, overrides = {}) {
         ? {id, state: 'passed', detail}
         : {id, state: 'waiting', detail: ''},
     ),
-    replyTimeMs: 31,
+    replyTimeMs: passedCount > 1 ? 31 : null,
     corruptMessageCount: 0,
     capturedMessageCount: 42 * passedCount,
     ...overrides,

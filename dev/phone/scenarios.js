@@ -12,6 +12,7 @@ function buildSilentConsole(linkState, overrides) {
       linkState,
       modelId: '',
       modelName: '',
+      maxEffectCount: 0,
       lastContactAt: null,
       messageRates: Array(60).fill(0),
       settings: [],
@@ -75,6 +76,7 @@ export const SCENARIOS = {
   serviceRefused: {serviceError: 'startForegroundService() not allowed'},
   unreachable: {failures: {'get /status': 'internal_error'}},
   versionMismatch: {status: {version: '9.0.0'}},
+  screenError: {status: {clients: null}},
   errors: {
     status: {
       clients: [

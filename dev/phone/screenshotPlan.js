@@ -30,6 +30,7 @@ const STATUS_SCENARIOS = [
   'serviceRefused',
   'unreachable',
   'versionMismatch',
+  'screenError',
 ];
 const BACKUPS = ['Settings', 'Backup and restore'];
 const RESTORE = [...BACKUPS, 'Restore from a file'];
