@@ -2,13 +2,15 @@ import {useWindowDimensions} from 'react-native';
 import Svg, {G} from 'react-native-svg';
 import colors from '../../assets/constants/colors';
 
-const MAX_HEIGHT = 140;
-const WINDOW_HEIGHT_FRACTION = 0.18;
+const FULL_HEIGHT = 140;
+const COMPACT_HEIGHT = 104;
+const MIN_WINDOW_HEIGHT_FOR_FULL = 700;
 
 /** The 330 by 140 canvas and the line style that all drawings share. */
 export default function Drawing({label, children}) {
   const windowHeight = useWindowDimensions().height;
-  const height = Math.min(MAX_HEIGHT, windowHeight * WINDOW_HEIGHT_FRACTION);
+  const height =
+    windowHeight >= MIN_WINDOW_HEIGHT_FOR_FULL ? FULL_HEIGHT : COMPACT_HEIGHT;
   return (
     <Svg
       role="img"
