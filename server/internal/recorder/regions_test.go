@@ -74,11 +74,19 @@ func TestALocatorTakesOnlyANameThatTheConsoleCanStore(t *testing.T) {
 	})
 }
 
-func TestBothEndsTravelTogetherWhenOneMovesAndIsLost(t *testing.T) {
+func TestBothEndsAreWrittenWhenOneMoves(t *testing.T) {
 	runSession(t, options{}, func(t *testing.T, s *session) {
 		s.call("setRegion", buildLoop(10, 20))
-		s.Settle()
 		s.Console.ClearMessages()
+		s.call("setRegion", buildLoop(10, 30))
+
+		assert.Len(t, s.listWrites(), 1)
+		assert.Equal(t, []string{"transport.loopFrom", "transport.loopTo"}, s.Console.ListWrittenPaths())
+	})
+}
+
+func TestALostRegionIsResentAsOneDataSet(t *testing.T) {
+	runSession(t, options{}, func(t *testing.T, s *session) {
 		s.loseMessages(func(message consoletest.Message) bool { return len(message.Paths) > 0 }, func(index int) bool { return index == 0 })
 		s.call("setRegion", buildLoop(10, 30))
 		s.Settle()

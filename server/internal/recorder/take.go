@@ -25,7 +25,7 @@ func (s *Service) CheckNoTake() error {
 	}
 	refusal := hub.NewError("recording_in_progress", "refused during a take: transport state is %s", s.transport.State())
 	if s.pendingRecord == nil && s.transport.State() == transport.Playing {
-		refusal.With("reason", "armedPlayback")
+		return refusal.With("reason", "armedPlayback")
 	}
 	return refusal
 }

@@ -13,7 +13,7 @@ import (
 const (
 	ownerID = "markers"
 	// firstReplyTimeout allows for a long reply that is ahead on the wire.
-	firstReplyTimeout = time.Second
+	firstReplyTimeout = 500 * time.Millisecond
 	// quietInterval without a reply means that a command's replies have ended.
 	quietInterval = 300 * time.Millisecond
 	// exchangeInterval leaves the link an idle slot for its own reads between two exchanges.
