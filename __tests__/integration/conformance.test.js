@@ -25,7 +25,11 @@ describe.each(Object.keys(models))('%s', model => {
   let writesOnConnect;
 
   beforeAll(async () => {
-    bridge = await startBridge({simulatorOptions: {model, deviceId: 5}});
+    bridge = await startBridge({
+      simulatorOptions: {model, deviceId: 5},
+      prepareSimulator: ({panel}) =>
+        [3, 34].forEach(seconds => panel.addMarker(seconds)),
+    });
     simulator = bridge.simulator;
     client = await bridge.connectClient();
     writesOnConnect = simulator.getMixerWrites();
@@ -81,6 +85,31 @@ describe.each(Object.keys(models))('%s', model => {
       expect('tracks.5.fader' in client.state).toBe(false);
     });
   }
+
+  test("starts playback on a client's Play", async () => {
+    await client.call('transport', {action: 'play'});
+    await waitUntil(() => simulator.getTransport().state === 'playing');
+    await client.waitForValue('transport.state', 'playing');
+    expect(simulator.getTakes()).toEqual([]);
+  });
+
+  test("reports the panel's Stop to the client", async () => {
+    simulator.panel.play();
+    await client.waitForValue('transport.state', 'playing');
+    simulator.panel.stop();
+    await client.waitForValue('transport.state', 'stopped');
+    expect(simulator.getTransport().state).toBe('stopped');
+  });
+
+  test('has its markers read', async () => {
+    const {markers} = await waitUntil(async () => {
+      const result = await client.request('transport', {action: 'listMarkers'});
+      return result.markers?.length > 0 && result;
+    });
+    expect(markers.map(({time}) => time)).toEqual(
+      simulator.getMarkers().map(({time}) => time),
+    );
+  });
 
   test('is found again after it was unplugged', async () => {
     simulator.unplug();
