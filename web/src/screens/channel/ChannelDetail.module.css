@@ -1,0 +1,4 @@
+.tabs {
+  flex: none;
+  margin-bottom: 6px;
+}
