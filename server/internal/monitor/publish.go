@@ -7,6 +7,7 @@ import (
 	"strings"
 
 	"longthrow/server/internal/hub"
+	"longthrow/server/internal/mixer"
 )
 
 var sharedPathPattern = regexp.MustCompile(`^(monitors\.(buses|musicianNames)|(inputs|tracks|fxReturns|aux)\.\d+\.(name|colour)|inputs\.\d+\.recordTrack)$`)
@@ -37,7 +38,7 @@ func isSharedWithMusicians(path string) bool {
 }
 
 func isOverviewValue(path string) bool {
-	return path == mutedBusesPath || strings.HasPrefix(path, BusSettingsPrefix) || strings.HasPrefix(path, "held.aux")
+	return path == mutedBusesPath || strings.HasPrefix(path, BusSettingsPrefix) || strings.HasPrefix(mixer.GetControlPath(path), "aux.")
 }
 
 func (s *Service) markChanged(held *claim) {

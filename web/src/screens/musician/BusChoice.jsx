@@ -1,0 +1,46 @@
+import headphonesIcon from '@material-design-icons/svg/filled/headphones.svg?raw';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import Button from '../../components/Button';
+import Icon from '../../components/Icon';
+import MenuSheet from '../../modals/MenuSheet';
+import {describeChannel} from '../../utils/channels';
+import {formatBuses, formatOutputs} from '../../utils/headphones';
+import styles from './BusChoice.module.css';
+
+function formatTitle(bus) {
+  const {name, isNamed} = describeChannel(`aux.${bus.id}`);
+  return isNamed
+    ? `${formatBuses(bus.buses)} · ${name}`
+    : formatBuses(bus.buses);
+}
+
+/** Shows the chosen bus with its output, and offers the others. */
+export default function BusChoice({bus, offeredBuses, onChange}) {
+  const {t} = useTranslation('musician');
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <div role="group" aria-label={t('select.bus')} className={styles.choice}>
+      <Icon svg={headphonesIcon} size={24} className={styles.icon} />
+      <p className={styles.text}>
+        <strong className="truncate">{formatTitle(bus)}</strong>
+        <span className={styles.output}>{formatOutputs(bus.outputs)}</span>
+      </p>
+      {offeredBuses.length > 1 && (
+        <Button onClick={() => setIsOpen(true)}>{t('select.change')}</Button>
+      )}
+      {isOpen && (
+        <MenuSheet
+          title={t('select.bus')}
+          items={offeredBuses.map(offered => ({
+            label: formatTitle(offered),
+            detail: formatOutputs(offered.outputs),
+            isSelected: offered === bus,
+            onClick: () => onChange(offered.id),
+          }))}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </div>
+  );
+}
