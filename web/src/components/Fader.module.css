@@ -64,7 +64,6 @@
   width: 4px;
   background: var(--fader-colour);
   transform-origin: bottom;
-  will-change: transform;
 }
 
 .carriage {

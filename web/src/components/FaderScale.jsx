@@ -13,18 +13,21 @@ const MARKS = [
   {levelDb: SILENT_DB, text: '∞'},
 ];
 
-/** The dB marks along a fader's travel. */
+/**
+ * The dB marks along a fader's travel. Each is a block that reaches down to the
+ * next, since positioned marks would add to the cost of every frame.
+ */
 export default memo(function FaderScale({scale}) {
-  return MARKS.filter(({levelDb}) => levelDb <= scale.max).map(
-    ({levelDb, text}) => (
-      <div
-        key={text}
-        data-text={text}
-        className={classNames(styles.mark, levelDb === 0 && styles.unity)}
-        style={{
-          bottom: `${(scale.toPosition(levelDb) / scale.maxPosition) * 100}%`,
-        }}
-      />
-    ),
-  );
+  const toPercent = (levelDb = SILENT_DB) =>
+    (scale.toPosition(levelDb) / scale.maxPosition) * 100;
+  return MARKS.map(({levelDb, text}, index) => (
+    <div
+      key={text}
+      data-text={text}
+      className={classNames(styles.mark, levelDb === 0 && styles.unity)}
+      style={{
+        height: `${toPercent(levelDb) - toPercent(MARKS[index + 1]?.levelDb)}%`,
+      }}
+    />
+  ));
 });

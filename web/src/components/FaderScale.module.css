@@ -1,17 +1,16 @@
 .mark {
-  position: absolute;
-  width: 100%;
   border-top: 1px solid var(--line);
   color: var(--color-secondary-text);
 }
 
 .mark::before {
-  position: absolute;
-  top: -7px;
-  right: calc(100% + var(--cap-width) / 4 - 5px);
+  display: block;
+  width: 16px;
+  margin: -7px 0 0 calc(-11px - var(--cap-width) / 4);
   content: attr(data-text);
   font-size: 10px;
   line-height: 12px;
+  text-align: right;
 }
 
 .unity {

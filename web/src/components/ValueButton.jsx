@@ -1,8 +1,8 @@
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useMemo, useState} from 'react';
 import ValueKeypad from '../modals/ValueKeypad';
 import classNames from '../utils/classNames';
 import {UNKNOWN_TEXT} from '../utils/format';
+import i18next from '../utils/i18n';
 import Digits from './Digits';
 import styles from './ValueButton.module.css';
 
@@ -15,7 +15,10 @@ export default function ValueButton({
   className,
   children,
 }) {
-  const {t} = useTranslation();
+  const actionText = useMemo(
+    () => i18next.t('keypad.typeValue', {label}),
+    [label],
+  );
   const [isKeypadOpen, setIsKeypadOpen] = useState(false);
   const missingText = control.isUnknown ? UNKNOWN_TEXT : '–';
   const hasValue = control.value !== undefined;
@@ -25,7 +28,7 @@ export default function ValueButton({
     <>
       <button
         type="button"
-        aria-label={t('keypad.typeValue', {label, value: valueText})}
+        aria-label={`${actionText} ${valueText}`}
         disabled={control.isDisabled}
         className={classNames(styles.value, className)}
         onClick={() => setIsKeypadOpen(true)}>

@@ -1,6 +1,6 @@
 import {useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import useFineModeStore from '../store/useFineModeStore';
+import i18next from '../utils/i18n';
 import {stepValue} from '../utils/scales';
 import useDrag from './useDrag';
 
@@ -20,6 +20,13 @@ function isFineInput(event) {
   return event.shiftKey || useFineModeStore.getState().isFineMode;
 }
 
+function describeValue({value, isLoading}, format) {
+  if (value !== undefined) {
+    return format(value);
+  }
+  return i18next.t(isLoading ? 'states.loading' : 'states.unknown');
+}
+
 /**
  * The behaviour of every fader and slider: relative drag, fine mode, arrow
  * keys, double tap to `resetValue`, and the ARIA slider attributes.
@@ -36,7 +43,6 @@ export default function useRangeInput({
   format,
   resetValue,
 }) {
-  const {t} = useTranslation();
   const travelRef = useRef(null);
   const dragRef = useRef(null);
   const isKeyHeldRef = useRef(false);
@@ -97,9 +103,6 @@ export default function useRangeInput({
     }
   }
 
-  const missingText = t(
-    control.isLoading ? 'states.loading' : 'states.unknown',
-  );
   return {
     travelRef,
     isDragging,
@@ -116,8 +119,7 @@ export default function useRangeInput({
       'aria-valuemin': scale.min,
       'aria-valuemax': scale.max,
       'aria-valuenow': value,
-      'aria-valuetext':
-        control.value === undefined ? missingText : format(value),
+      'aria-valuetext': describeValue(control, format),
       'aria-disabled': control.isDisabled,
     },
   };

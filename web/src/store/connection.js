@@ -1,8 +1,8 @@
 import io from 'socket.io-client';
 
 const HANDSHAKE_TIMEOUT_MS = 2000;
-/** The client pings every second, so a live socket is never silent this long. */
-const SILENCE_TIMEOUT_MS = 2500;
+/** The client pings every second, so a live socket is never this long without a pong. */
+const PONG_TIMEOUT_MS = 2500;
 const MIN_RETRY_DELAY_MS = 200;
 const MAX_RETRY_DELAY_MS = 3000;
 const SERVER_EVENTS = ['status', 'state', 'meter', 'error'];
@@ -28,9 +28,9 @@ export function createConnection({onReady, onLost, onEvent}) {
     timer = setTimeout(callback, delayMs);
   }
 
-  function expectTraffic() {
+  function expectPong() {
     // A hidden page pings too rarely to judge; it is checked on becoming visible.
-    restartTimer(() => document.hidden || dropSocket(), SILENCE_TIMEOUT_MS);
+    restartTimer(() => document.hidden || dropSocket(), PONG_TIMEOUT_MS);
   }
 
   function dropSocket() {
@@ -54,20 +54,17 @@ export function createConnection({onReady, onLost, onEvent}) {
     });
     restartTimer(dropSocket, HANDSHAKE_TIMEOUT_MS);
     socket.on('connect', () => {
-      expectTraffic();
+      expectPong();
       onReady();
     });
     socket.on('pong', () => {
       retryCount = 0;
-      expectTraffic();
+      expectPong();
     });
     socket.on('connect_error', dropSocket);
     socket.on('disconnect', dropSocket);
     for (const event of SERVER_EVENTS) {
-      socket.on(event, payload => {
-        expectTraffic();
-        onEvent(event, payload);
-      });
+      socket.on(event, payload => onEvent(event, payload));
     }
   }
 
@@ -78,7 +75,7 @@ export function createConnection({onReady, onLost, onEvent}) {
     if (!socket) {
       openSocket();
     } else if (socket.connected) {
-      expectTraffic();
+      expectPong();
       onReady();
     }
   });

@@ -5,10 +5,23 @@ import {emitEvent} from './session';
 import {askConfirmation} from './useNoticeStore';
 import useSessionStore from './useSessionStore';
 
-const MIN_SEND_INTERVAL_MS = 1000 / 60;
+const SEND_INTERVAL_MS = Math.ceil(1000 / 60);
+/** The console takes 40 messages a second in all, so controls that move together lose nothing. */
+const SHARED_SEND_INTERVAL_MS = 2 * SEND_INTERVAL_MS;
 // A client id outlives a reload, so the ids of one page need their own prefix.
 const GESTURE_ID_PREFIX = Date.now().toString(36);
 let gestureCount = 0;
+let throttledWriteCount = 0;
+
+/** Calls `callback` once a control that has just been sent may be sent again. */
+function scheduleNextSend(callback) {
+  const delayMs =
+    ++throttledWriteCount > 1 ? SHARED_SEND_INTERVAL_MS : SEND_INTERVAL_MS;
+  setTimeout(() => {
+    throttledWriteCount--;
+    callback();
+  }, delayMs);
+}
 
 /** Builds the `set` event that writes `value` to `path`. */
 export function toSetRequest(path, value, gestureId) {
@@ -78,10 +91,10 @@ export function beginGesture(toRequest = toSetRequest) {
     }
     write.isUnsent = false;
     write.isThrottled = true;
-    setTimeout(() => {
+    scheduleNextSend(() => {
       write.isThrottled = false;
       flush(path);
-    }, Math.ceil(MIN_SEND_INTERVAL_MS));
+    });
 
     const [event, payload] = toRequest(path, write.value, id);
     const wasConfirmed = isConfirmed;

@@ -90,6 +90,11 @@ export function subscribeToMeter(channelId, listener) {
   return () => meter.listeners.delete(listener);
 }
 
+/** Returns whether a channel has reached full scale since its last `clearClip`. */
+export function isClipLatched(channelId) {
+  return getMeter(channelId).isClipped;
+}
+
 /** Resets a channel's latched clip indicator. */
 export function clearClip(channelId) {
   const meter = getMeter(channelId);

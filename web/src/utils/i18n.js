@@ -16,6 +16,9 @@ i18next.use(initReactI18next).init({
 /**
  * Adds a feature's locale file as `namespace`. Its `errors` and `confirmations`
  * join the common ones, where `request` finds them by code and reason.
+ *
+ * Returns the namespace's `t`, which is cheaper than `useTranslation` for
+ * components that render many times.
  */
 export function registerLocale(namespace, resources) {
   const {errors = {}, confirmations = {}} = resources;
@@ -27,6 +30,7 @@ export function registerLocale(namespace, resources) {
     true,
     true,
   );
+  return i18next.getFixedT(LANGUAGE, namespace);
 }
 
 export default i18next;

@@ -1,15 +1,14 @@
 import expandIcon from '@material-design-icons/svg/filled/expand_more.svg?raw';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import Icon from '../../components/Icon';
 import classNames from '../../utils/classNames';
 import styles from './BusPicker.module.css';
 import BusSheet from './BusSheet';
 import useBusName from './useBusName';
+import {t} from './text';
 
 /** Names the bus of Sends on Fader, and opens the choice of another. */
 export default function BusPicker({view, onSelect, className}) {
-  const {t} = useTranslation('mixer');
   const [isOpen, setIsOpen] = useState(false);
   const busName = useBusName(view.busNumber);
 

@@ -1,11 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import useValues from '../../hooks/useValues';
 import MenuSheet from '../../modals/MenuSheet';
 import {describeChannel} from '../../utils/channels';
+import {t} from './text';
 
 /** Lists the buses of `view`, each with its musician or whether it is half of a stereo pair. */
 export default function BusSheet({view, onSelect, onClose}) {
-  const {t} = useTranslation('mixer');
   const musicianNames = useValues(
     view.busNumbers.map(number => `aux.${number}.musicianName`),
   );

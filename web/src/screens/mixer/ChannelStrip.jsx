@@ -1,5 +1,4 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Link} from 'wouter';
 import useChannel from '../../hooks/useChannel';
 import {useParameter} from '../../hooks/useProfile';
@@ -13,10 +12,10 @@ import styles from './Strip.module.css';
 import StripBadges from './StripBadges';
 import StripLevel from './StripLevel';
 import StripPan from './StripPan';
+import {t} from './text';
 
 /** A channel or a DCA. With `busNumber`, its fader, pan and switch are those of its send. */
 export default memo(function ChannelStrip({channelId, busNumber, isCompact}) {
-  const {t} = useTranslation('mixer');
   const channel = useChannel(channelId);
   const {name, colour} = channel;
   const hasEq = Boolean(useParameter(`${channelId}.eq.bands.1.gainDb`));

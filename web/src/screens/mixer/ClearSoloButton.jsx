@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import useCanWrite from '../../hooks/useCanWrite';
 import useProfile, {findParameter} from '../../hooks/useProfile';
 import useValue from '../../hooks/useValue';
@@ -6,10 +5,10 @@ import request from '../../store/request';
 import classNames from '../../utils/classNames';
 import {CONSOLE_SECTIONS} from '../../utils/channels';
 import styles from './StripButton.module.css';
+import {t} from './text';
 
 /** Clears every solo, and lights while there is one on any page. */
 export default function ClearSoloButton({className}) {
-  const {t} = useTranslation('mixer');
   const profile = useProfile();
   const hasSolo = useValue('hasSolo');
   const canWrite = useCanWrite();

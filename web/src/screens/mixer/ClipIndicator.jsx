@@ -1,15 +1,20 @@
-import {useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {clearClip, subscribeToMeter} from '../../store/meterStore';
+import {useCallback, useSyncExternalStore} from 'react';
+import {
+  clearClip,
+  isClipLatched,
+  subscribeToMeter,
+} from '../../store/meterStore';
 import styles from './ClipIndicator.module.css';
+import {t} from './text';
 
 /** Appears over the meter once the channel has reached full scale, and stays until it is tapped. */
 export default function ClipIndicator({channelId, name}) {
-  const {t} = useTranslation('mixer');
-  const [isClipped, setIsClipped] = useState(false);
-  useEffect(
-    () => subscribeToMeter(channelId, meter => setIsClipped(meter.isClipped)),
+  const subscribe = useCallback(
+    listener => subscribeToMeter(channelId, listener),
     [channelId],
+  );
+  const isClipped = useSyncExternalStore(subscribe, () =>
+    isClipLatched(channelId),
   );
 
   if (!isClipped) {

@@ -1,13 +1,12 @@
-import {useTranslation} from 'react-i18next';
 import classNames from '../../utils/classNames';
 import styles from './DcaMembers.module.css';
 import useMemberNames from './useMemberNames';
+import {t} from './text';
 
 const MAX_LINE_COUNT = 7;
 
 /** The channels that a DCA moves, by name; on a phone, their count. */
 export default function DcaMembers({number, isCompact, className}) {
-  const {t} = useTranslation('mixer');
   const names = useMemberNames('dcaIds', number);
 
   if (isCompact || names.length === 0) {

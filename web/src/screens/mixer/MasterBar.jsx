@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import Meter from '../../components/Meter';
 import SliderTrack from '../../components/SliderTrack';
 import useChannel from '../../hooks/useChannel';
@@ -11,10 +10,10 @@ import LevelReadout from './LevelReadout';
 import styles from './MasterBar.module.css';
 import MuteGroupsButton from './MuteGroupsButton';
 import NamePlate from './NamePlate';
+import {t} from './text';
 
 /** The master strip of a phone, laid on its side. In Sends on Fader its name is the bus picker. */
 export default function MasterBar({channelId, view, onSelectBus}) {
-  const {t} = useTranslation('mixer');
   const {name} = useChannel(channelId);
   const control = useLevelControl(channelId);
   const hasMeter = useCapability('meters') && !view.busNumber;

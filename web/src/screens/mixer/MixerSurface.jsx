@@ -1,5 +1,4 @@
 import fineIcon from '@material-design-icons/svg/filled/straighten.svg?raw';
-import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import ScreenFrame from '../../components/ScreenFrame';
 import Tabs from '../../components/Tabs';
@@ -17,10 +16,10 @@ import styles from './MixerSurface.module.css';
 import Pager from './Pager';
 import SendsControls from './SendsControls';
 import useMixerView from './useMixerView';
+import {t} from './text';
 
 /** One page of strips with its section tabs, pager and master. */
 export default function MixerSurface() {
-  const {t} = useTranslation('mixer');
   const [view, changeView] = useMixerView();
   const {isFineMode, toggleFineMode} = useFineModeStore();
   const isPhone = useMediaQuery(`${NARROW_SCREEN}, ${SHORT_SCREEN}`);

@@ -1,11 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import useControl from '../../hooks/useControl';
 import useValue from '../../hooks/useValue';
 import StripButton from './StripButton';
+import {t} from './text';
 
 /** A channel's mute. A mute by a group is darker and says so. */
 export default function MuteButton({channelId, name, className}) {
-  const {t} = useTranslation('mixer');
   const control = useControl(`${channelId}.mute`);
   const isMutedByGroup = useValue(`${channelId}.isMutedByGroup`);
   const tone = isMutedByGroup && control.value ? 'groupMute' : 'mute';

@@ -2,7 +2,6 @@ import editIcon from '@material-design-icons/svg/filled/edit.svg?raw';
 import mutedIcon from '@material-design-icons/svg/filled/volume_off.svg?raw';
 import audibleIcon from '@material-design-icons/svg/filled/volume_up.svg?raw';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
 import NamePromptSheet from '../../modals/NamePromptSheet';
@@ -13,10 +12,10 @@ import classNames from '../../utils/classNames';
 import styles from './MuteGroupRow.module.css';
 import useMemberNames from './useMemberNames';
 import useMuteGroup from './useMuteGroup';
+import {t} from './text';
 
 /** A mute group with its channels: a tap switches it, and its pencil renames it. */
 export default function MuteGroupRow({number}) {
-  const {t} = useTranslation('mixer');
   const {control, name, customName} = useMuteGroup(number);
   const memberNames = useMemberNames('muteGroupIds', number);
   const [isRenaming, setIsRenaming] = useState(false);

@@ -1,10 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import StripButton from './StripButton';
 import useMuteGroup from './useMuteGroup';
+import {t} from './text';
 
 /** Switches one mute group from the master strip. */
 export default function MuteGroupToggle({number}) {
-  const {t} = useTranslation('mixer');
   const {control, name} = useMuteGroup(number);
   return (
     <StripButton

@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import useValues from '../../hooks/useValues';
 import {MUTE_GROUP_COUNT} from '../../utils/channels';
 import classNames from '../../utils/classNames';
 import {listNumbers} from '../../utils/numbers';
 import MuteGroupsSheet from './MuteGroupsSheet';
 import styles from './StripButton.module.css';
+import {t} from './text';
 
 const STATE_PATHS = listNumbers(MUTE_GROUP_COUNT).map(
   number => `muteGroups.${number}.on`,
@@ -13,7 +13,6 @@ const STATE_PATHS = listNumbers(MUTE_GROUP_COUNT).map(
 
 /** Opens all the mute groups, and lights while any of them is on. */
 export default function MuteGroupsButton({className}) {
-  const {t} = useTranslation('mixer');
   const [isOpen, setIsOpen] = useState(false);
   const activeCount = useValues(STATE_PATHS).filter(Boolean).length;
 

@@ -1,5 +1,4 @@
 import linkIcon from '@material-design-icons/svg/filled/link.svg?raw';
-import {useTranslation} from 'react-i18next';
 import {Link} from 'wouter';
 import Icon from '../../components/Icon';
 import useChannel from '../../hooks/useChannel';
@@ -7,6 +6,7 @@ import useValue from '../../hooks/useValue';
 import {describeChannel} from '../../utils/channels';
 import classNames from '../../utils/classNames';
 import styles from './NamePlate.module.css';
+import {t} from './text';
 
 /** A strip's name, label, stereo link and DCAs. It opens Channel Detail. */
 export default function NamePlate({
@@ -14,7 +14,6 @@ export default function NamePlate({
   name: nameOverride,
   colour: colourOverride,
 }) {
-  const {t} = useTranslation('mixer');
   const channel = useChannel(channelId);
   const linkedId = useValue(`${channelId}.linkedTo`);
   const numbers = useValue(`${channelId}.dcaIds`)?.join();

@@ -1,15 +1,14 @@
 import previousIcon from '@material-design-icons/svg/filled/chevron_left.svg?raw';
 import nextIcon from '@material-design-icons/svg/filled/chevron_right.svg?raw';
-import {useTranslation} from 'react-i18next';
 import IconButton from '../../components/IconButton';
 import {useCapability} from '../../hooks/useProfile';
 import {CHANNELS_PER_PAGE} from './mixerView';
 import PageMeters from './PageMeters';
 import styles from './Pager.module.css';
+import {t} from './text';
 
 /** The page arrows, and a button for each page that shows its channels' levels. */
 export default function Pager({view, onSelect}) {
-  const {t} = useTranslation('mixer');
   const {section, pages, pageNumber} = view;
   const hasMeters = useCapability('meters') && section !== 'dcas';
 

@@ -1,11 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import useControl from '../../hooks/useControl';
 import getBusLabel from './getBusLabel';
 import StripButton from './StripButton';
+import {t} from './text';
 
 /** The switch of a channel's send, which replaces its mute in Sends on Fader. */
 export default function SendButton({channelId, busNumber, name, className}) {
-  const {t} = useTranslation('mixer');
   const control = useControl(`${channelId}.sendOn.${busNumber}`);
   return (
     <StripButton

@@ -1,12 +1,11 @@
 import sendsIcon from '@material-design-icons/svg/filled/call_split.svg?raw';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import BusPicker from './BusPicker';
+import {t} from './text';
 
 /** The Sends on Fader toggle, which returns to the bus last used, and the bus picker. */
 export default function SendsControls({view, isCompact, onSelect}) {
-  const {t} = useTranslation('mixer');
   const {busNumber, busNumbers} = view;
   const [lastBusNumber, setLastBusNumber] = useState(busNumber);
   if (busNumber && busNumber !== lastBusNumber) {

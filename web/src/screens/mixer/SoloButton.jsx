@@ -1,10 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import useControl from '../../hooks/useControl';
 import StripButton from './StripButton';
+import {t} from './text';
 
 /** A channel's solo. */
 export default function SoloButton({channelId, name, className}) {
-  const {t} = useTranslation('mixer');
   const control = useControl(`${channelId}.solo`);
   return (
     <StripButton

@@ -9,6 +9,8 @@
   contain: strict;
   border-radius: var(--radius);
   background: var(--strip-background);
+  /* A layer for each strip keeps overlap testing short on every frame. */
+  will-change: transform;
 }
 
 .thumbnail {
@@ -57,9 +59,8 @@
     grid-template:
       'fader value' var(--touch-size) 'fader pan' var(--touch-size)
       'fader badges' minmax(0, 1fr)
-      'fader solo' var(--touch-size) 'fader mute' var(
-        --touch-size
-      ) 'name name' var(--touch-size)
+      'fader solo' var(--touch-size) 'fader mute' var(--touch-size)
+      'name name' var(--touch-size)
       / minmax(0, 1fr) var(--touch-size);
     padding: 0;
   }

@@ -1,13 +1,12 @@
-import {useTranslation} from 'react-i18next';
 import useValues from '../../hooks/useValues';
 import classNames from '../../utils/classNames';
 import styles from './StripBadges.module.css';
+import {t} from './text';
 
 const FIELDS = ['feedsArmedTrack', 'automix', 'consoleGroup', 'muteGroupIds'];
 
 /** What else acts on a channel, or depends on it: the recorder, Automix and groups. */
 export default function StripBadges({channelId}) {
-  const {t} = useTranslation('mixer');
   const [
     feedsArmedTrack,
     automix = 'manual',

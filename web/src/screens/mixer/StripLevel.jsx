@@ -1,5 +1,4 @@
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import Fader from '../../components/Fader';
 import Meter from '../../components/Meter';
 import useLevelControl from '../../hooks/useLevelControl';
@@ -8,6 +7,7 @@ import ClipIndicator from './ClipIndicator';
 import getBusLabel from './getBusLabel';
 import LevelReadout from './LevelReadout';
 import styles from './StripLevel.module.css';
+import {t} from './text';
 
 /** A strip's readout, fader and meter: all that renders again during a drag. */
 export default function StripLevel({
@@ -18,7 +18,6 @@ export default function StripLevel({
   capColour,
   hasMeter,
 }) {
-  const {t} = useTranslation('mixer');
   const control = useLevelControl(channelId, busNumber);
   const isMetered = useCapability('meters') && hasMeter;
   const label = useMemo(
@@ -27,7 +26,7 @@ export default function StripLevel({
         name,
         bus: getBusLabel(busNumber),
       }),
-    [t, name, busNumber],
+    [name, busNumber],
   );
   const meter = useMemo(
     () =>

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import Digits from '../../components/Digits';
 import SliderTrack from '../../components/SliderTrack';
 import useControl from '../../hooks/useControl';
@@ -7,6 +6,7 @@ import {formatPan, UNKNOWN_TEXT} from '../../utils/format';
 import {createLinearScale} from '../../utils/scales';
 import getBusLabel from './getBusLabel';
 import styles from './StripPan.module.css';
+import {t} from './text';
 
 const PAN_SCALE = createLinearScale(-63, 63);
 
@@ -15,7 +15,6 @@ const PAN_SCALE = createLinearScale(-63, 63);
  * bus has none, so the main pan shows but cannot be moved by mistake.
  */
 export default function StripPan({channelId, busNumber, name, colour}) {
-  const {t} = useTranslation('mixer');
   const pairNumber = busNumber && Math.ceil(busNumber / 2);
   const isSendPan = Boolean(
     useValue(pairNumber && `auxPairs.${pairNumber}.linked`),

@@ -1,10 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import useChannel from '../../hooks/useChannel';
 import useValue from '../../hooks/useValue';
+import {t} from './text';
 
 /** Returns a bus's label, followed by its musician or else its own name: `AUX 5 · Singer`. */
 export default function useBusName(busNumber) {
-  const {t} = useTranslation('mixer');
   const bus = useChannel(`aux.${busNumber}`);
   const name =
     useValue(`aux.${busNumber}.musicianName`) || (bus.isNamed && bus.name);
