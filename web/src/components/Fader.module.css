@@ -64,6 +64,7 @@
   width: 4px;
   background: var(--fader-colour);
   transform-origin: bottom;
+  will-change: transform;
 }
 
 .carriage {

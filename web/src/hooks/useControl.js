@@ -13,12 +13,13 @@ import useValue from './useValue';
  *
  * @param [options.toRequest] Replaces the `set` event; see `beginGesture`.
  * @param [options.parameterPath] The path of the descriptor, if not `path`.
+ * @param [options.isSampled] See `useValue`.
  */
 export default function useControl(
   path,
-  {toRequest, parameterPath = path} = {},
+  {toRequest, parameterPath = path, isSampled} = {},
 ) {
-  const value = useValue(path);
+  const value = useValue(path, {isSampled});
   const profile = useProfile();
   const canWrite = useCanWrite();
   const gestureRef = useRef(null);

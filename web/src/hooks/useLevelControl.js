@@ -12,7 +12,11 @@ const FALLBACK_TABLE_DB = [SILENT_DB, 0];
  * `busNumber`, and adds the level's `scale`. A value of the console's level
  * table is written as its 0-127 step, and any other as dB.
  */
-export default function useLevelControl(channelId, busNumber) {
+export default function useLevelControl(
+  channelId,
+  busNumber,
+  {isSampled} = {},
+) {
   const stepPath = busNumber
     ? `${channelId}.sends.${busNumber}`
     : `${channelId}.fader`;
@@ -22,6 +26,7 @@ export default function useLevelControl(channelId, busNumber) {
   const levelTableDb = useProfile()?.levelTableDb ?? FALLBACK_TABLE_DB;
   const scale = useMemo(() => createLevelScale(levelTableDb), [levelTableDb]);
   const control = useControl(dbPath, {
+    isSampled,
     parameterPath: stepPath,
     toRequest(_, levelDb, gestureId) {
       const step = levelTableDb.indexOf(levelDb);

@@ -1,6 +1,7 @@
+import callOnNextSample from '../utils/callOnNextSample';
 import {advanceBar, createBar, feedBar} from '../utils/meterBallistics';
 
-// Meters bypass React: one animation loop advances them and calls their listeners.
+// Meters bypass React: one loop advances them and calls their listeners.
 
 const STALE_AFTER_MS = 700;
 const CLIP_LEVEL_DB = 0;
@@ -9,7 +10,7 @@ const STEREO_SECTIONS = ['fxReturns', 'master'];
 /** channelId -> `{bars, isClipped, isStale, updatedAt, listeners}` */
 const meters = new Map();
 let isAnimating = false;
-let previousFrameTime = 0;
+let previousSampleTime = 0;
 
 function getMeter(channelId) {
   if (!meters.has(channelId)) {
@@ -35,14 +36,14 @@ function animateMeters() {
   meters.forEach(meter => {
     if (!meter.isStale) {
       meter.isStale = now - meter.updatedAt > STALE_AFTER_MS;
-      meter.bars.forEach(bar => advanceBar(bar, now - previousFrameTime));
+      meter.bars.forEach(bar => advanceBar(bar, now - previousSampleTime));
       notifyMeter(meter);
       isAnimating = true;
     }
   });
-  previousFrameTime = now;
+  previousSampleTime = now;
   if (isAnimating) {
-    requestAnimationFrame(animateMeters);
+    callOnNextSample(animateMeters);
   }
 }
 
@@ -74,14 +75,14 @@ export function applyMeterFrame({section, levels, master}) {
   }
   if (!isAnimating) {
     isAnimating = true;
-    previousFrameTime = performance.now();
-    requestAnimationFrame(animateMeters);
+    previousSampleTime = performance.now();
+    callOnNextSample(animateMeters);
   }
 }
 
 /**
- * Calls `listener({bars: [{levelDb, peakDb}], isClipped, isStale})` now, and on
- * every animation frame while the channel is metered. Returns the unsubscribe function.
+ * Calls `listener({bars: [{levelDb, peakDb}], isClipped, isStale})` now, and at
+ * every sample while the channel is metered. Returns the unsubscribe function.
  */
 export function subscribeToMeter(channelId, listener) {
   const meter = getMeter(channelId);

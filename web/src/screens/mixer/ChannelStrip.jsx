@@ -4,6 +4,7 @@ import useChannel from '../../hooks/useChannel';
 import {useParameter} from '../../hooks/useProfile';
 import EqThumbnail from '../channel/EqThumbnail';
 import DcaMembers from './DcaMembers';
+import Deferred from './Deferred';
 import MuteButton from './MuteButton';
 import NamePlate from './NamePlate';
 import SendButton from './SendButton';
@@ -35,7 +36,9 @@ export default memo(function ChannelStrip({channelId, busNumber, isCompact}) {
           href={`/channel/${channelId}/eq`}
           aria-label={t('strip.eq', {name})}
           className={styles.thumbnail}>
-          <EqThumbnail channelId={channelId} colour={colour} />
+          <Deferred>
+            <EqThumbnail channelId={channelId} colour={colour} />
+          </Deferred>
         </Link>
       )}
       <StripPan
@@ -45,7 +48,9 @@ export default memo(function ChannelStrip({channelId, busNumber, isCompact}) {
         colour={colour}
       />
       <SoloButton channelId={channelId} name={name} className={styles.solo} />
-      <StripBadges channelId={channelId} />
+      <Deferred>
+        <StripBadges channelId={channelId} />
+      </Deferred>
       <StripLevel
         channelId={channelId}
         busNumber={busNumber}

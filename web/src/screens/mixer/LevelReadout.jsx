@@ -1,11 +1,16 @@
 import Digits from '../../components/Digits';
 import ValueButton from '../../components/ValueButton';
+import useLevelControl from '../../hooks/useLevelControl';
 import classNames from '../../utils/classNames';
 import {formatDb, formatLevel} from '../../utils/format';
 import styles from './LevelReadout.module.css';
 
-/** The dB value of a `useLevelControl`; a tap opens the keypad. */
-export default function LevelReadout({label, control, className}) {
+/** The dB value of a channel, or of its send to `busNumber`; a tap opens the keypad. */
+export default function LevelReadout({channelId, busNumber, label, className}) {
+  const control = useLevelControl(channelId, busNumber, {isSampled: true});
+  if (control.isAbsent) {
+    return null;
+  }
   return (
     <ValueButton
       label={label}

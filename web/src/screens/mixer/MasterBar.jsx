@@ -37,7 +37,7 @@ export default function MasterBar({channelId, view, onSelectBus}) {
               colour={view.busNumber && 'var(--sends-light)'}
               className={styles.slider}
             />
-            <LevelReadout label={label} control={control} />
+            <LevelReadout channelId={channelId} label={label} />
           </>
         )}
         {hasMeter && <Meter channelId={channelId} className={styles.meter} />}

@@ -1,15 +1,14 @@
-import {useMemo} from 'react';
-import Fader from '../../components/Fader';
 import Meter from '../../components/Meter';
-import useLevelControl from '../../hooks/useLevelControl';
 import {useCapability} from '../../hooks/useProfile';
 import ClipIndicator from './ClipIndicator';
+import Deferred from './Deferred';
 import getBusLabel from './getBusLabel';
 import LevelReadout from './LevelReadout';
+import StripFader from './StripFader';
 import styles from './StripLevel.module.css';
 import {t} from './text';
 
-/** A strip's readout, fader and meter: all that renders again during a drag. */
+/** A strip's readout, fader and meter. Each follows its own value, so a drag renders little. */
 export default function StripLevel({
   channelId,
   busNumber,
@@ -18,41 +17,28 @@ export default function StripLevel({
   capColour,
   hasMeter,
 }) {
-  const control = useLevelControl(channelId, busNumber);
   const isMetered = useCapability('meters') && hasMeter;
-  const label = useMemo(
-    () =>
-      t(busNumber ? 'strip.send' : 'strip.fader', {
-        name,
-        bus: getBusLabel(busNumber),
-      }),
-    [name, busNumber],
-  );
-  const meter = useMemo(
-    () =>
-      isMetered && (
-        <>
-          <Meter channelId={channelId} />
-          <ClipIndicator channelId={channelId} name={name} />
-        </>
-      ),
-    [isMetered, channelId, name],
-  );
+  const label = t(busNumber ? 'strip.send' : 'strip.fader', {
+    name,
+    bus: getBusLabel(busNumber),
+  });
+  const level = {channelId, busNumber, label};
 
-  if (control.isAbsent) {
-    return null;
-  }
   return (
     <>
-      <LevelReadout label={label} control={control} className={styles.value} />
-      <Fader
-        label={label}
-        control={control}
+      <LevelReadout {...level} className={styles.value} />
+      <StripFader
+        {...level}
         colour={colour}
         capColour={capColour}
         className={styles.fader}>
-        {meter}
-      </Fader>
+        {isMetered && (
+          <Deferred>
+            <Meter channelId={channelId} />
+            <ClipIndicator channelId={channelId} name={name} />
+          </Deferred>
+        )}
+      </StripFader>
     </>
   );
 }

@@ -1,0 +1,8 @@
+import Fader from '../../components/Fader';
+import useLevelControl from '../../hooks/useLevelControl';
+
+/** The `Fader` of a channel, or of its send to `busNumber`; nothing if the console lacks it. */
+export default function StripFader({channelId, busNumber, ...faderProps}) {
+  const control = useLevelControl(channelId, busNumber);
+  return control.isAbsent ? null : <Fader control={control} {...faderProps} />;
+}
