@@ -1,7 +1,6 @@
 package httpapi
 
 import (
-	"context"
 	"errors"
 	"io"
 	"log/slog"
@@ -12,6 +11,7 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"longthrow/server/api"
+	"longthrow/server/internal/backup"
 	"longthrow/server/internal/hub"
 )
 
@@ -22,43 +22,24 @@ const (
 	exportWriteTimeout   = 30 * time.Second
 )
 
-// backupService streams backup files. A refusal is a *hub.Error, and a summary
-// encodes as the schema BackupSummary.
-type backupService interface {
-	Export(ctx context.Context, w io.Writer, settings api.BackupSettings) error
-	Preview(ctx context.Context, r io.Reader) (summary any, err error)
-	Restore(ctx context.Context, r io.Reader) (summary any, err error)
-}
-
 // backupState is the part of the handler that only this file uses.
 type backupState struct {
 	exportCount atomic.Int32
 }
 
-// getBackupService answers `unsupported` and returns false while the bridge's service lacks the methods.
-func (h *handler) getBackupService(c *gin.Context) (backupService, bool) {
-	service, isAvailable := any(h.Bridge.Backup).(backupService)
-	if !isAvailable {
-		abortWithCode(c, hub.CodeUnsupported, "this build has no backup service")
-	}
-	return service, isAvailable
-}
-
 func (h *handler) ExportBackup(c *gin.Context, params api.ExportBackupParams) {
-	service, isAvailable := h.getBackupService(c)
-	if !isAvailable {
-		return
-	}
 	defer h.backups.exportCount.Add(-1)
 	if h.backups.exportCount.Add(1) > maxConcurrentExports {
 		abortWithCode(c, codeRateLimited, "%d backups are already being downloaded", maxConcurrentExports)
 		return
 	}
-	port, _ := h.Network.GetAddress()
-	settings := api.BackupSettings{Port: port, KeepAwake: params.KeepAwake == nil || *params.KeepAwake, HadPin: h.Auth.IsPinRequired()}
+	settings := h.getBackupSettings()
+	if params.KeepAwake != nil {
+		settings.KeepAwake = *params.KeepAwake
+	}
 	c.Header("Content-Type", "application/json; charset=utf-8")
 	c.Header("Content-Disposition", `attachment; filename="longthrow-backup.json"`)
-	err := service.Export(c.Request.Context(), deadlineWriter{c.Writer}, settings)
+	err := h.Bridge.Backup.Export(c.Request.Context(), deadlineWriter{c.Writer}, settings)
 	if err != nil && c.Writer.Written() {
 		// Breaking the connection is the only way left to tell the client that the file is incomplete.
 		slog.Warn("export backup", "error", err)
@@ -71,25 +52,27 @@ func (h *handler) ExportBackup(c *gin.Context, params api.ExportBackupParams) {
 }
 
 func (h *handler) PreviewRestore(c *gin.Context) {
-	if service, isAvailable := h.getBackupService(c); isAvailable {
-		receiveBackup(c, service.Preview)
-	}
+	receiveBackup(c, h.Bridge.Backup.Preview)
 }
 
 func (h *handler) RestoreBackup(c *gin.Context) {
-	if service, isAvailable := h.getBackupService(c); isAvailable {
-		receiveBackup(c, service.Restore)
-	}
+	receiveBackup(c, func(body io.Reader) (backup.Summary, error) { return h.Bridge.Backup.Restore(body, h.getBackupSettings()) })
+}
+
+// getBackupSettings gives keepAwake its default, since only the phone app knows it.
+func (h *handler) getBackupSettings() backup.Settings {
+	port, _ := h.Network.GetAddress()
+	return backup.Settings{Port: port, KeepAwake: true, HadPin: h.Auth.IsPinRequired()}
 }
 
 // receiveBackup streams the body to consume, and answers with its summary.
-func receiveBackup[Summary any](c *gin.Context, consume func(context.Context, io.Reader) (Summary, error)) {
+func receiveBackup[Summary any](c *gin.Context, consume func(io.Reader) (Summary, error)) {
 	if c.Request.ContentLength > maxBackupBytes {
 		abortBackupTooLarge(c)
 		return
 	}
 	body := http.MaxBytesReader(c.Writer, c.Request.Body, maxBackupBytes)
-	summary, err := consume(c.Request.Context(), body)
+	summary, err := consume(body)
 	if err == nil {
 		c.JSON(http.StatusOK, summary)
 		return

@@ -1,7 +1,6 @@
 package httpapi
 
 import (
-	"context"
 	"io"
 	"net/http"
 	"net/http/httptest"
@@ -24,7 +23,7 @@ func uploadEndlessBody(contentLength int64) (*httptest.ResponseRecorder, *endles
 	c, _ := gin.CreateTestContext(response)
 	c.Request = httptest.NewRequest(http.MethodPost, "/", body)
 	c.Request.ContentLength = contentLength
-	receiveBackup(c, func(_ context.Context, r io.Reader) (int64, error) { return io.Copy(io.Discard, r) })
+	receiveBackup(c, func(r io.Reader) (int64, error) { return io.Copy(io.Discard, r) })
 	return response, body
 }
 

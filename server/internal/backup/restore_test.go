@@ -1,0 +1,201 @@
+package backup_test
+
+import (
+	"bytes"
+	"os"
+	"path/filepath"
+	"slices"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"golang.org/x/text/encoding/unicode"
+
+	"longthrow/server/internal/bridge/bridgetest"
+	"longthrow/server/internal/hub"
+)
+
+func (f *fixture) listAutomaticBackups() []string {
+	paths, err := filepath.Glob(filepath.Join(f.DataDirectory, "backups", "*.json"))
+	require.NoError(f.t, err)
+	return paths
+}
+
+func TestRestoreOnFreshBridgeBringsBackProjectSceneAndNames(t *testing.T) {
+	file := exportGig(t)
+	run(t, func(t *testing.T, f *fixture) {
+		f.restore(file)
+
+		assert.Equal(t, "Gig", f.engineer.Get("project.name"))
+		assert.Equal(t, []string{"Verse"}, f.listNames("scenes"))
+		assert.Equal(t, "Bjørn 鼓", f.engineer.Get("inputs.1.name"))
+	})
+}
+
+func TestRestoredDataSurvivesRestart(t *testing.T) {
+	file := exportGig(t)
+	run(t, func(t *testing.T, f *fixture) {
+		f.restore(file)
+		expected := f.exportContent()
+
+		f.Restart()
+
+		assert.Equal(t, expected, f.exportContent())
+	})
+}
+
+func TestRestoreWritesNothingToConsoleAndKeepsStoredMix(t *testing.T) {
+	file := exportGig(t)
+	run(t, func(t *testing.T, f *fixture) {
+		f.restore(file)
+		bridgetest.Wait(time.Minute)
+
+		assert.Empty(t, f.Console.ListWrittenPaths())
+		assert.Equal(t, "differs", f.engineer.Get("project.mixState"))
+		assert.Equal(t, decodeFile(t, file)["projects"], f.exportContent()["projects"])
+	})
+}
+
+func TestRestoreRemovesWhatTheFileLacks(t *testing.T) {
+	run(t, func(t *testing.T, f *fixture) {
+		emptyFile := f.export()
+		f.createGig()
+
+		f.restore(emptyFile)
+
+		assert.Empty(t, f.listNames("projects"))
+		assert.Empty(t, f.listNames("scenes"))
+		assert.Equal(t, "", f.engineer.Get("inputs.1.name"))
+	})
+}
+
+func TestRestoreKeepsLevelOfBusThatIsMutedNow(t *testing.T) {
+	file := exportGig(t)
+	run(t, func(t *testing.T, f *fixture) {
+		f.engineer.Set("aux.1.faderDb", -6.5)
+		f.engineer.Set("aux.1.mute", true)
+
+		f.restore(file)
+		f.engineer.Set("aux.1.mute", false)
+		f.Settle()
+
+		assert.Equal(t, -65, f.Console.GetRaw("aux.1.fader"))
+	})
+}
+
+func TestBackupHoldsWorkDoneBeforeAnyProject(t *testing.T) {
+	var file []byte
+	run(t, func(_ *testing.T, f *fixture) {
+		f.engineer.Set("tracks.2.name", "Snare")
+		f.engineer.Call("scene", payload{"action": "store", "name": "Soundcheck"})
+		file = f.export()
+	})
+	run(t, func(t *testing.T, f *fixture) {
+		f.restore(file)
+
+		assert.Empty(t, f.listNames("projects"))
+		assert.Equal(t, []string{"Soundcheck"}, f.listNames("scenes"))
+		assert.Equal(t, "Snare", f.engineer.Get("tracks.2.name"))
+	})
+}
+
+func TestBackupHoldsMoveThatHasNotBeenSavedYet(t *testing.T) {
+	run(t, func(t *testing.T, f *fixture) {
+		f.createGig()
+		f.engineer.Set("master.faderDb", -4.2)
+
+		channels := findObject(f.exportContent(), "projects", "mix", "channels")
+
+		assert.Equal(t, []any{-42.0}, channels["master.fader"])
+	})
+}
+
+func TestBackupHoldsNoSessionOrAddressOfMusician(t *testing.T) {
+	run(t, func(t *testing.T, f *fixture) {
+		musician := f.JoinFrom("192.168.1.77", hub.Identity{SessionID: "secret-session", Role: hub.Musician})
+		musician.Call("monitor", payload{"action": "claim", "auxBusId": 5, "name": "Drummer", "meChannelIds": []string{"inputs.1"}})
+		musician.Call("monitor", payload{"action": "save", "name": "Loud"})
+
+		file := string(f.export())
+
+		assert.Contains(t, file, `"owner":"Drummer"`)
+		assert.NotContains(t, file, "secret-session")
+		assert.NotContains(t, file, "192.168.1.77")
+	})
+}
+
+func TestResavedFileRestoresTheSame(t *testing.T) {
+	file := exportGig(t)
+	reordered := editFile(t, file, func(map[string]any) {})
+	utf16, err := unicode.UTF16(unicode.LittleEndian, unicode.UseBOM).NewEncoder().Bytes(file)
+	require.NoError(t, err)
+	variants := map[string][]byte{
+		"byte order mark":           slices.Concat([]byte("\ufeff"), file),
+		"key order and indentation": reordered,
+		"CRLF":                      bytes.ReplaceAll(reordered, []byte("\n"), []byte("\r\n")),
+		"UTF-16":                    utf16,
+	}
+	run(t, func(t *testing.T, f *fixture) {
+		f.restore(file)
+		expected := f.exportContent()
+		for name, variant := range variants {
+			f.restore(variant)
+
+			assert.Equal(t, expected, f.exportContent(), name)
+		}
+	})
+}
+
+func TestPreviewSummarizesFileAndChangesNothing(t *testing.T) {
+	file := exportGig(t)
+	run(t, func(t *testing.T, f *fixture) {
+		summary, err := f.Backup.Preview(bytes.NewReader(file))
+
+		require.NoError(t, err)
+		assert.Equal(t, []string{"Gig"}, summary.ProjectNames)
+		assert.Equal(t, 1, summary.SceneCount)
+		assert.Equal(t, settings, summary.Settings)
+		assert.Empty(t, f.listNames("projects"))
+	})
+}
+
+func TestAutomaticBackupUndoesRestore(t *testing.T) {
+	run(t, func(t *testing.T, f *fixture) {
+		emptyFile := f.export()
+		f.createGig()
+		expected := f.exportContent()
+		f.restore(emptyFile)
+
+		automatic, err := os.ReadFile(f.listAutomaticBackups()[0])
+		require.NoError(t, err)
+		f.restore(automatic)
+
+		assert.Equal(t, expected, f.exportContent())
+	})
+}
+
+func TestOnlyTenAutomaticBackupsAreKept(t *testing.T) {
+	run(t, func(t *testing.T, f *fixture) {
+		file := f.export()
+		for range 12 {
+			f.restore(file)
+			bridgetest.Wait(time.Second)
+		}
+
+		assert.Len(t, f.listAutomaticBackups(), 10)
+	})
+}
+
+func TestRestoreIsRefusedWhenAutomaticBackupCannotBeWritten(t *testing.T) {
+	run(t, func(t *testing.T, f *fixture) {
+		emptyFile := f.export()
+		f.createGig()
+		require.NoError(t, os.WriteFile(filepath.Join(f.DataDirectory, "backups"), nil, 0o600))
+
+		_, err := f.Backup.Restore(bytes.NewReader(emptyFile), settings)
+
+		require.Error(t, err)
+		assert.Equal(t, []string{"Gig"}, f.listNames("projects"))
+	})
+}
