@@ -21,10 +21,7 @@ type catalog struct {
 type algorithmDescription struct {
 	Number                int                    `json:"number"`
 	Name                  string                 `json:"name"`
-	IsOddProcessorOnly    bool                   `json:"isOddProcessorOnly"`
 	DisablesNextProcessor bool                   `json:"disablesNextProcessor"`
-	IsLowSampleRateOnly   bool                   `json:"isLowSampleRateOnly"`
-	IsReadable            bool                   `json:"isReadable"`
 	Parameters            []parameterDescription `json:"parameters"`
 }
 
@@ -87,10 +84,7 @@ func describeAlgorithm(algorithm *roland.Algorithm, tables map[string][]float64)
 	description := algorithmDescription{
 		Number:                algorithm.Number,
 		Name:                  algorithm.Name,
-		IsOddProcessorOnly:    algorithm.IsOddProcessorOnly,
 		DisablesNextProcessor: algorithm.DisablesNextProcessor,
-		IsLowSampleRateOnly:   algorithm.IsLowSampleRateOnly,
-		IsReadable:            !algorithm.IsNRPNOnly,
 	}
 	for _, parameter := range algorithm.Parameters {
 		described := parameterDescription{Index: parameter.Index, Name: parameter.Name, ScaleDescription: hub.DescribeScale(&parameter.Scale, tables)}

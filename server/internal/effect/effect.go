@@ -58,13 +58,21 @@ func (s *Service) CheckAlgorithm(processorNumber, algorithmNumber int) error {
 	if algorithmNumber < 0 || algorithmNumber >= len(algorithms) {
 		return hub.NewError(hub.CodeInvalidRequest, "algorithm %d, expected 0 to %d", algorithmNumber, len(algorithms)-1)
 	}
-	switch algorithm := algorithms[algorithmNumber]; {
+	algorithm := algorithms[algorithmNumber]
+	if reason := s.findRestriction(processorNumber, algorithm); reason != "" {
+		return newRestriction(reason, "processor %d cannot run algorithm %q: %s", processorNumber, algorithm.Name, reason)
+	}
+	return nil
+}
+
+func (s *Service) findRestriction(processorNumber int, algorithm *roland.Algorithm) (reason string) {
+	switch {
 	case algorithm.IsOddProcessorOnly && processorNumber%2 == 0:
-		return newRestriction("oddProcessorOnly", "algorithm %q cannot run on even processor %d", algorithm.Name, processorNumber)
-	case algorithm.IsLowSampleRateOnly && slices.Contains(highSampleRates, link.GetText("song.sampleRate")):
-		return newRestriction("sampleRate", "algorithm %q is unavailable at %s Hz", algorithm.Name, link.GetText("song.sampleRate"))
+		return "oddProcessorOnly"
+	case algorithm.IsLowSampleRateOnly && slices.Contains(highSampleRates, s.hub.Console.GetText("song.sampleRate")):
+		return "sampleRate"
 	default:
-		return nil
+		return ""
 	}
 }
 
@@ -95,10 +103,20 @@ func (s *Service) isDisabled(number int) bool {
 	return previous != nil && previous.DisablesNextProcessor
 }
 
+// publishAvailability publishes whether each processor is usable, and why it cannot run an algorithm.
 func (s *Service) publishAvailability() {
-	if profile := s.hub.Console.Profile(); profile != nil {
-		for _, processor := range profile.Processors {
-			s.hub.State.Publish(fmt.Sprintf("effects.%d.isDisabled", processor.Number), s.isDisabled(processor.Number))
+	profile := s.hub.Console.Profile()
+	if profile == nil || profile.Effects == nil {
+		return
+	}
+	for _, processor := range profile.Processors {
+		reasons := map[int]string{}
+		for _, algorithm := range profile.Effects.Algorithms {
+			if reason := s.findRestriction(processor.Number, algorithm); reason != "" {
+				reasons[algorithm.Number] = reason
+			}
 		}
+		s.hub.State.Publish(fmt.Sprintf("effects.%d.restrictions", processor.Number), reasons)
+		s.hub.State.Publish(fmt.Sprintf("effects.%d.isDisabled", processor.Number), s.isDisabled(processor.Number))
 	}
 }

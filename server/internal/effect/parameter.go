@@ -42,10 +42,10 @@ func (s *Service) setParameter(_ *hub.Request, set hub.Set) (hub.Edit, error) {
 
 // findLinkSwitch returns the switch that makes parameter follow channel A, or nil.
 func findLinkSwitch(algorithm *roland.Algorithm, parameter *roland.EffectParameter) *roland.EffectParameter {
-	if !strings.Contains(parameter.Name, "Bch") {
+	if !strings.Contains(parameter.Name, " channel B: ") {
 		return nil
 	}
-	return findParameter(algorithm, func(name string) bool { return strings.HasSuffix(name, "Link SW") })
+	return findParameter(algorithm, func(name string) bool { return name == "Link: SW" })
 }
 
 // findDelayPartner returns a delay time's shift, or a shift's delay time. The time

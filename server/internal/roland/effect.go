@@ -29,7 +29,7 @@ type EffectParameter struct {
 	Scale
 	// Index is the position in Processor.Slots, and the NRPN number.
 	Index int
-	// Name is the chart's, which begins with the block: "Reverb: Pre Delay".
+	// Name is the block and the field, "Reverb: Pre Delay". A block's own switch has the field "SW".
 	Name string
 }
 
