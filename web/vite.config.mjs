@@ -51,13 +51,19 @@ function precompressOutput() {
   };
 }
 
-export default defineConfig({
+export default defineConfig(({command}) => ({
   plugins: [react(), addCompileHint(), precompressOutput()],
   build: {
-    target: ['es2018', 'chrome80', 'safari13'],
+    target: ['chrome80', 'ios13.4'],
+    modulePreload: {polyfill: false},
     outDir: OUTPUT_DIRECTORY,
     emptyOutDir: true,
     assetsInlineLimit: 0,
+  },
+  css: {
+    modules: {
+      generateScopedName: command === 'build' ? '[hash:base64:6]' : undefined,
+    },
   },
   server: {
     // The server compares Origin with Host, so the proxy keeps the Host header.
@@ -66,4 +72,4 @@ export default defineConfig({
       '/api': {target: serverUrl, changeOrigin: false},
     },
   },
-});
+}));

@@ -7,7 +7,7 @@
   grid-template-columns: auto 1fr;
   align-items: center;
   gap: 10px;
-  min-width: 270px;
+  min-width: 300px;
   min-height: var(--touch-size);
   padding: 2px 14px;
   border-radius: var(--radius);

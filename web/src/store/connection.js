@@ -1,4 +1,5 @@
-import io from 'socket.io-client';
+// The client's documented slim build leaves out its debug logging.
+import io from 'socket.io-client/dist/socket.io.slim';
 
 const HANDSHAKE_TIMEOUT_MS = 2000;
 /** The client pings every second, so a live socket is never this long without a pong. */

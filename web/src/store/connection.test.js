@@ -1,7 +1,7 @@
-import io from 'socket.io-client';
+import io from 'socket.io-client/dist/socket.io.slim';
 import {createConnection, OFFLINE} from './connection';
 
-jest.mock('socket.io-client', () => jest.fn());
+jest.mock('socket.io-client/dist/socket.io.slim', () => jest.fn());
 jest.useFakeTimers();
 
 let sockets;

@@ -1,5 +1,6 @@
 import callOnNextSample from '../utils/callOnNextSample';
 import {advanceBar, createBar, feedBar} from '../utils/meterBallistics';
+import {setMeterListener} from './session';
 
 // Meters bypass React: one loop advances them and calls their listeners.
 
@@ -61,8 +62,7 @@ function feedMeter(channelId, levelsDb) {
   meter.updatedAt = performance.now();
 }
 
-/** Applies a `meter` event. */
-export function applyMeterFrame({section, levels, master}) {
+function applyMeterFrame({section, levels, master}) {
   const barCount = STEREO_SECTIONS.includes(section) ? 2 : 1;
   for (let index = 0; index < (levels?.length ?? 0); index += barCount) {
     feedMeter(
@@ -79,6 +79,8 @@ export function applyMeterFrame({section, levels, master}) {
     callOnNextSample(animateMeters);
   }
 }
+
+setMeterListener(applyMeterFrame);
 
 /**
  * Calls `listener({bars: [{levelDb, peakDb}], isClipped, isStale})` now, and at

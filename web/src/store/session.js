@@ -1,11 +1,16 @@
 import {readStoredItem, writeStoredItem} from '../utils/storage';
 import {createConnection, OFFLINE} from './connection';
-import {applyMeterFrame} from './meterStore';
 import {applyState} from './pathStore';
 import useSessionStore from './useSessionStore';
 
 const {getState, setState} = useSessionStore;
 let connection;
+let meterListener;
+
+/** Sets the receiver of `meter` events, which only the engineer's screens load. */
+export function setMeterListener(listener) {
+  meterListener = listener;
+}
 
 /** Returns the session token that this browser holds for `role`, or undefined. */
 export function getToken(role) {
@@ -52,7 +57,7 @@ export function emitEvent(event, payload) {
 
 function handleEvent(event, payload) {
   if (event === 'meter') {
-    applyMeterFrame(payload);
+    meterListener?.(payload);
   } else if (event === 'status') {
     setState({status: payload, isBridgeFull: false});
   } else if (event === 'error') {
