@@ -35,6 +35,8 @@ test.describe('a VS-2000, which has no mixer addresses', () => {
 
   test('the Mixer says so', async ({openEngineer}) => {
     const page = await openEngineer();
-    await expect(page.getByText('does not offer its mixer')).toBeVisible();
+    await expect(
+      page.getByText('no documented way to control its mixer'),
+    ).toBeVisible();
   });
 });

@@ -4,10 +4,15 @@
  */
 async function createTouchScreen(page) {
   const session = await page.context().newCDPSession(page);
+  return attachTouchScreen((method, params) => session.send(method, params));
+}
+
+/** Like `createTouchScreen`, for a function that sends DevTools protocol commands. */
+function attachTouchScreen(sendCommand) {
   const fingers = new Map();
   const listPoints = () => [...fingers].map(([id, point]) => ({id, ...point}));
   const dispatchTouch = (type, touchPoints) =>
-    session.send('Input.dispatchTouchEvent', {type, touchPoints});
+    sendCommand('Input.dispatchTouchEvent', {type, touchPoints});
 
   return {
     press(id, point) {
@@ -43,4 +48,4 @@ async function getPoint(locator, {x = 0.5, y = 0.5} = {}) {
   return {x: box.x + box.width * x, y: box.y + box.height * y};
 }
 
-module.exports = {createTouchScreen, getPoint};
+module.exports = {attachTouchScreen, createTouchScreen, getPoint};

@@ -5,9 +5,11 @@ import ErrorBoundary from './components/ErrorBoundary';
 import LoadingState from './components/LoadingState';
 import Toasts from './components/Toasts';
 import PendingConfirmation from './modals/PendingConfirmation';
-import Join from './screens/join/Join';
 import RoleGate from './screens/join/RoleGate';
 import {getRoleAt} from './screens/join/roles';
+import createLazyScreen from './utils/createLazyScreen';
+
+const Join = createLazyScreen(() => import('./screens/join/Join'));
 
 /** The web console: Join or a role's screens, under the notices that all of them share. */
 export default function App() {

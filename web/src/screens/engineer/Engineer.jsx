@@ -6,6 +6,7 @@ import LoadingState from '../../components/LoadingState';
 import createLazyScreen from '../../utils/createLazyScreen';
 import {registerLocale} from '../../utils/i18n';
 import Mixer from '../mixer/Mixer';
+import UnknownValuesNotice from '../mixer/UnknownValuesNotice';
 import ProjectActivity from '../projects/ProjectActivity';
 import BatteryNotice from './BatteryNotice';
 import Navigation from './Navigation';
@@ -48,6 +49,7 @@ export default function Engineer() {
         </ErrorBoundary>
         <div className={styles.notices}>
           <BatteryNotice />
+          <Route path="/mixer/*?" component={UnknownValuesNotice} />
           <ProjectActivity />
         </div>
       </div>

@@ -13,17 +13,17 @@ import NamePlate from './NamePlate';
 import {t} from './text';
 
 /** The master strip of a phone, laid on its side. In Sends on Fader its name is the bus picker. */
-export default function MasterBar({channelId, view, onSelectBus}) {
+export default function MasterBar({channelId, busNumber}) {
   const {name} = useChannel(channelId);
   const control = useLevelControl(channelId);
-  const hasMeter = useCapability('meters') && !view.busNumber;
+  const hasMeter = useCapability('meters') && !busNumber;
   const label = t('strip.fader', {name});
 
   return (
     <div role="group" aria-label={name} className={styles.bar}>
       <div className={styles.level}>
-        {view.busNumber ? (
-          <BusPicker view={view} onSelect={onSelectBus} />
+        {busNumber ? (
+          <BusPicker busNumber={busNumber} />
         ) : (
           <NamePlate channelId={channelId} />
         )}
@@ -34,7 +34,7 @@ export default function MasterBar({channelId, view, onSelectBus}) {
               control={control}
               scale={control.scale}
               format={formatDb}
-              colour={view.busNumber && 'var(--sends-light)'}
+              colour={busNumber && 'var(--sends-light)'}
               className={styles.slider}
             />
             <LevelReadout channelId={channelId} label={label} />

@@ -12,6 +12,7 @@ import classNames from '../../utils/classNames';
 import ChannelStrip from './ChannelStrip';
 import MasterBar from './MasterBar';
 import MasterStrip from './MasterStrip';
+import MixerSheets from './MixerSheets';
 import styles from './MixerSurface.module.css';
 import Pager from './Pager';
 import SendsControls from './SendsControls';
@@ -79,14 +80,14 @@ export default function MixerSurface() {
             <MasterBar
               key={masterId}
               channelId={masterId}
-              view={view}
-              onSelectBus={selectBus}
+              busNumber={busNumber}
             />
           ) : (
             <MasterStrip key={masterId} channelId={masterId} />
           )}
         </div>
       </div>
+      <MixerSheets view={view} onSelectBus={selectBus} />
     </ScreenFrame>
   );
 }

@@ -17,7 +17,7 @@ export default function SendsControls({view, isCompact, onSelect}) {
 
   return (
     <>
-      {busNumber && !isCompact && <BusPicker view={view} onSelect={onSelect} />}
+      {busNumber && !isCompact && <BusPicker busNumber={busNumber} />}
       <Button
         icon={sendsIcon}
         aria-label={t('sends.toggle')}
