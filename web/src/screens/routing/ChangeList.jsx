@@ -1,0 +1,44 @@
+import arrowIcon from '@material-design-icons/svg/filled/arrow_forward.svg?raw';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import Icon from '../../components/Icon';
+import {describeChange} from './describeNode';
+import styles from './Sheets.module.css';
+
+/** Lists a profile's `changes`, each with its old and new value, or with the reason why it is skipped. */
+function ChangeList({title, changes}) {
+  const {t} = useTranslation('routing');
+
+  function renderChange(change) {
+    const {subject, from, to} = describeChange(change);
+    return (
+      <li key={change.path}>
+        <span>{subject}</span>
+        {change.reason ? (
+          <span className={styles.values}>{t(`skipped.${change.reason}`)}</span>
+        ) : (
+          <span className={styles.values}>
+            {from}
+            <Icon svg={arrowIcon} size={14} className={styles.arrow} />
+            <span className="visually-hidden"> {t('changes.becomes')} </span>
+            <strong>{to}</strong>
+          </span>
+        )}
+      </li>
+    );
+  }
+
+  return (
+    changes.length > 0 && (
+      <section className={styles.section}>
+        <h3 className="caption">{title}</h3>
+        {/* A focusable list lets the keyboard scroll a long one. */}
+        <ul tabIndex={0} aria-label={title} className={styles.changes}>
+          {changes.map(renderChange)}
+        </ul>
+      </section>
+    )
+  );
+}
+
+export default memo(ChangeList);

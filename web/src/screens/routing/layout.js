@@ -1,0 +1,156 @@
+// Where the nodes stand, and the course of the wires between them. Units are CSS pixels.
+
+export const HEADER_HEIGHT = 26;
+const NODE_HEIGHT = 44;
+const ROW_GAP = 8;
+const ROW_PITCH = NODE_HEIGHT + ROW_GAP;
+const PAIR_GAP = 4;
+const PADDING = 12;
+const MIN_COLUMN_GAP = 36;
+const MAX_COLUMN_GAP = 150;
+const SINGLE_COLUMN_WIDTH = 88;
+const PAIRED_COLUMN_WIDTHS = {
+  sources: 112,
+  inputs: 160,
+  tracks: 160,
+  effects: 96,
+  buses: 148,
+  outputs: 112,
+};
+/** How far from its row the lead of an inner node runs, and how far it overlaps the node. */
+const LEAD_OFFSET = 2.5;
+const LEAD_OVERLAP = 12;
+const LOOP_REACH = 26;
+
+const sum = numbers => numbers.reduce((total, number) => total + number, 0);
+
+function splitRows(column) {
+  // An empty row after each analog pair keeps it level with its inputs.
+  return column.id === 'sources'
+    ? column.rows.flatMap(([first, second]) => [
+        [first],
+        second ? [second] : [],
+      ])
+    : column.rows.flat().map(nodeId => [nodeId]);
+}
+
+function listBoxes(column, columnIndex) {
+  return column.rows.flatMap((row, rowIndex) => {
+    const width = (column.width - PAIR_GAP * (row.length - 1)) / row.length;
+    return row.map((nodeId, index) => [
+      nodeId,
+      {
+        columnIndex,
+        left: column.left + index * (width + PAIR_GAP),
+        top: HEADER_HEIGHT + ROW_GAP / 2 + rowIndex * ROW_PITCH,
+        width,
+        height: NODE_HEIGHT,
+      },
+    ]);
+  });
+}
+
+/**
+ * Returns `{width, height, columns, boxes}`. Pairs stand side by side if that fits
+ * `availableWidth`, so that a tablet shows the whole console; otherwise each node has a row.
+ */
+export function computeLayout(columns, availableWidth) {
+  const gapCount = columns.length - 1;
+  const getFreeWidth = widths => availableWidth - 2 * PADDING - sum(widths);
+  const pairedWidths = columns.map(column => PAIRED_COLUMN_WIDTHS[column.id]);
+  const isPaired = getFreeWidth(pairedWidths) >= gapCount * MIN_COLUMN_GAP;
+  const widths = isPaired
+    ? pairedWidths
+    : columns.map(() => SINGLE_COLUMN_WIDTH);
+  const gap = Math.min(
+    Math.max(Math.floor(getFreeWidth(widths) / gapCount), MIN_COLUMN_GAP),
+    MAX_COLUMN_GAP,
+  );
+  const positioned = columns.map((column, index) => ({
+    id: column.id,
+    rows: isPaired ? column.rows : splitRows(column),
+    left: PADDING + sum(widths.slice(0, index)) + index * gap,
+    width: widths[index],
+  }));
+  const rowCount = Math.max(...positioned.map(column => column.rows.length));
+  return {
+    width: 2 * PADDING + sum(widths) + gapCount * gap,
+    height: HEADER_HEIGHT + rowCount * ROW_PITCH + ROW_GAP / 2,
+    columns: positioned,
+    boxes: Object.fromEntries(positioned.flatMap(listBoxes)),
+  };
+}
+
+/** `side` is -1 for the left and 1 for the right. */
+const getSideX = ({left, width}, side) => (side > 0 ? left + width : left);
+
+/** Returns the points from `box` to its column's `side`. The far node of a pair passes its neighbour. */
+function listLeadPoints(layout, box, side) {
+  const boxX = getSideX(box, side);
+  const columnX = getSideX(layout.columns[box.columnIndex], side);
+  if (boxX === columnX) {
+    return [[boxX, box.top + box.height / 2]];
+  }
+  const x = boxX - side * LEAD_OVERLAP;
+  const edgeY = side > 0 ? box.top : box.top + box.height;
+  const laneY = edgeY - side * LEAD_OFFSET;
+  return [
+    [x, edgeY],
+    [x, laneY],
+    [columnX, laneY],
+  ];
+}
+
+function formatCurve([startX, startY], [endX, endY], controlX) {
+  const x = controlX ?? (startX + endX) / 2;
+  return `C${x},${startY} ${x},${endY} ${endX},${endY}`;
+}
+
+/** Returns the curves from `start` to `end`, which cross the columns between them in the gap below the source's row. */
+function formatSpan(layout, source, destination, start, end) {
+  const distance = destination.columnIndex - source.columnIndex;
+  if (distance === 0) {
+    return formatCurve(start, end, start[0] - LOOP_REACH);
+  }
+  if (Math.abs(distance) === 1) {
+    return formatCurve(start, end);
+  }
+  const side = Math.sign(distance);
+  const y = source.top + source.height + ROW_GAP / 2;
+  const entry = [getSideX(layout.columns[source.columnIndex + side], -side), y];
+  const exit = [
+    getSideX(layout.columns[destination.columnIndex - side], side),
+    y,
+  ];
+  return `${formatCurve(start, entry)}L${exit}${formatCurve(exit, end)}`;
+}
+
+/** Returns the SVG path of `edge`. It passes under no node. */
+export function formatWire(layout, edge) {
+  const source = layout.boxes[edge.sourceId];
+  const destination = layout.boxes[edge.destinationId];
+  const side = Math.sign(destination.columnIndex - source.columnIndex);
+  const head = listLeadPoints(layout, source, side || -1);
+  const tail = listLeadPoints(layout, destination, -side || -1).reverse();
+  const start = head[head.length - 1];
+  const span = formatSpan(layout, source, destination, start, tail[0]);
+  return `M${head.join('L')}${span}L${tail.join('L')}`;
+}
+
+/** Returns the id of the nearest node from `nodeId` in the direction `[x, y]`, or undefined. */
+export function findNeighbourId(layout, nodeId, [x, y]) {
+  const origin = layout.boxes[nodeId];
+  const isAhead = box =>
+    x
+      ? x * (getSideX(box, -x) - getSideX(origin, x)) > 0
+      : box.columnIndex === origin.columnIndex &&
+        y * (box.top - origin.top) > 0;
+  const compareBoxes = ([, first], [, second]) =>
+    x * (first.columnIndex - second.columnIndex) ||
+    Math.abs(first.top - origin.top) - Math.abs(second.top - origin.top) ||
+    Math.abs(first.left - origin.left) - Math.abs(second.left - origin.left);
+  const [nearest] = Object.entries(layout.boxes)
+    .filter(([, box]) => isAhead(box))
+    .sort(compareBoxes);
+  return nearest?.[0];
+}
