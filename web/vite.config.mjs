@@ -11,6 +11,24 @@ const OUTPUT_DIRECTORY = path.join(
 const COMPRESSIBLE_FILE = /\.(css|html|js|json|svg)$/;
 const serverUrl = process.env.LONGTHROW_SERVER_URL ?? 'http://127.0.0.1:8080';
 
+const ENTRY_MODULE = /\/src\/main\.jsx$/;
+const MUSICIAN_MODULE = /\/screens\/musician\//;
+
+/**
+ * Puts all that the entry or the musician's screens import into one chunk. Left
+ * alone it becomes a dozen small ones, which compress worse.
+ */
+function nameCommonChunk(moduleId, context) {
+  const isRoot = id => ENTRY_MODULE.test(id) || MUSICIAN_MODULE.test(id);
+  const importerIds = new Set([moduleId]);
+  for (const id of importerIds) {
+    context
+      .getModuleInfo(id)
+      ?.importers.forEach(importerId => importerIds.add(importerId));
+  }
+  return !isRoot(moduleId) && [...importerIds].some(isRoot) ? 'common' : null;
+}
+
 /** Lets V8 compile each chunk off the main thread while it downloads. The hint must be the first line. */
 function addCompileHint() {
   return {
@@ -59,6 +77,11 @@ export default defineConfig(({command}) => ({
     outDir: OUTPUT_DIRECTORY,
     emptyOutDir: true,
     assetsInlineLimit: 0,
+    rolldownOptions: {
+      output: {
+        codeSplitting: {groups: [{name: nameCommonChunk, debugName: 'common'}]},
+      },
+    },
   },
   css: {
     modules: {
