@@ -13,20 +13,11 @@ import StageCard from './StageCard';
 import {listStageIds} from './stages';
 import TransferGraph from './TransferGraph';
 
-/** Says so while a channel of the other section has taken this one's dynamics away. */
-function UnavailableNotice({channelId}) {
-  const {t} = useTranslation('channel');
+/** Returns the channel of the other section that has taken this one's dynamics away, if any. */
+function useBlockingChannelId(channelId) {
   const {section} = parseChannelId(channelId);
-  const otherId = useValue('bothModeChannelIds')?.find(
+  return useValue('bothModeChannelIds')?.find(
     id => parseChannelId(id).section !== section,
-  );
-  if (!otherId) {
-    return null;
-  }
-  return (
-    <Notice icon={warningIcon} tone="warning">
-      {t('dynamics.unavailable', describeChannel(otherId))}
-    </Notice>
   );
 }
 
@@ -34,6 +25,8 @@ function UnavailableNotice({channelId}) {
 export default function DynamicsTab({channelId}) {
   const {t} = useTranslation('channel');
   const mode = useControl(`${channelId}.dyn.mode`);
+  const blockingId = useBlockingChannelId(channelId);
+  const isOn = useValue(`${channelId}.dyn.on`) && !blockingId;
   const stageIds = listStageIds(mode.value ?? 'comp');
 
   return (
@@ -50,14 +43,18 @@ export default function DynamicsTab({channelId}) {
             {t('dynamics.switch')}
           </PathSwitch>
         }>
-        <TransferGraph channelId={channelId} mode={mode.value} />
+        <TransferGraph channelId={channelId} mode={mode.value} isOn={isOn} />
       </GraphCard>
       <div
         className={classNames(
           styles.controls,
           stageIds.length > 1 && styles.dense,
         )}>
-        <UnavailableNotice channelId={channelId} />
+        {blockingId && (
+          <Notice icon={warningIcon} tone="warning">
+            {t('dynamics.unavailable', describeChannel(blockingId))}
+          </Notice>
+        )}
         <Tabs
           label={t('dynamics.mode')}
           tabs={mode.parameter.choices.map(id => ({

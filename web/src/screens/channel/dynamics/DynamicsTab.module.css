@@ -1,7 +1,7 @@
 .dynamics {
   display: grid;
   flex: 1;
-  grid-template: minmax(0, 1fr) / minmax(0, 3fr) minmax(0, 2fr);
+  grid-template: minmax(0, 1fr) / minmax(0, 3fr) minmax(344px, 2fr);
   min-height: 0;
   gap: 8px;
 }
@@ -26,12 +26,11 @@
 
 .sliders {
   display: grid;
-  gap: 16px 20px;
+  gap: 24px 20px;
 }
 
 .dense .sliders {
   grid-template-columns: repeat(2, minmax(0, 1fr));
-  row-gap: 4px;
 }
 
 .power {
@@ -61,7 +60,12 @@
 
 @media (max-width: 899px) and (orientation: portrait) {
   .dynamics {
-    grid-template: minmax(230px, 1fr) minmax(0, 1.2fr) / minmax(0, 1fr);
+    grid-template: minmax(230px, 1fr) minmax(0, auto) / minmax(0, 1fr);
+  }
+
+  .sliders {
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+    row-gap: 8px;
   }
 }
 

@@ -1,7 +1,6 @@
 import {useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import LoadingState from '../../../components/LoadingState';
-import useValue from '../../../hooks/useValue';
 import useValues from '../../../hooks/useValues';
 import {formatSigned} from '../../../utils/format';
 import {clamp, listNumbers} from '../../../utils/numbers';
@@ -69,11 +68,10 @@ function TransferPoint({channelId, point, axes, isOn}) {
 }
 
 /** Output against input level, with points for threshold, ratio and gain, and the live level. */
-export default function TransferGraph({channelId, mode}) {
+export default function TransferGraph({channelId, mode, isOn}) {
   const {t} = useTranslation('channel');
   const ref = useRef(null);
   const area = usePlotArea(ref);
-  const isOn = useValue(`${channelId}.dyn.on`);
   const stages = useStages(channelId, mode);
   const axes = useMemo(
     () => area && mode && createLevelAxes(area, MIN_LEVEL_DB[mode]),

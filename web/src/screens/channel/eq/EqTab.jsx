@@ -1,10 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Tabs from '../../../components/Tabs';
-import useMediaQuery, {
-  NARROW_SCREEN,
-  SHORT_SCREEN,
-} from '../../../hooks/useMediaQuery';
+import useMediaQuery from '../../../hooks/useMediaQuery';
 import {useParameter} from '../../../hooks/useProfile';
 import GraphCard from '../graph/GraphCard';
 import Hint from '../Hint';
@@ -13,6 +10,9 @@ import EqActions from './EqActions';
 import {EQ_BANDS, POSITION_BANDS} from './eqBands';
 import EqGraph from './EqGraph';
 import styles from './EqTab.module.css';
+
+/** Where only the selected band's sliders fit. The style sheet has the same breakpoints. */
+const SMALL_SCREEN = '(max-width: 759px), (max-height: 559px)';
 
 function PositionEq({channelId}) {
   const {t} = useTranslation('channel');
@@ -34,7 +34,7 @@ function PositionEq({channelId}) {
 function GraphicalEq({channelId}) {
   const {t} = useTranslation('channel');
   const [selectedId, setSelectedId] = useState('lowMid');
-  const isPhone = useMediaQuery(`${NARROW_SCREEN}, ${SHORT_SCREEN}`);
+  const isSmall = useMediaQuery(SMALL_SCREEN);
 
   return (
     <div className={styles.eq}>
@@ -49,7 +49,7 @@ function GraphicalEq({channelId}) {
         />
       </GraphCard>
       <div className={styles.bands}>
-        {isPhone && (
+        {isSmall && (
           <Tabs
             label={t('eq.bands')}
             tabs={EQ_BANDS.map(({id, number}) => ({
@@ -60,13 +60,13 @@ function GraphicalEq({channelId}) {
             onSelect={setSelectedId}
           />
         )}
-        {EQ_BANDS.filter(band => !isPhone || band.id === selectedId).map(
+        {EQ_BANDS.filter(band => !isSmall || band.id === selectedId).map(
           band => (
             <BandCard
               key={band.id}
               channelId={channelId}
               band={band}
-              isSelected={!isPhone && band.id === selectedId}
+              isSelected={!isSmall && band.id === selectedId}
               onSelect={setSelectedId}
             />
           ),

@@ -64,7 +64,7 @@
 
 .positionEq {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(220px, 1fr));
+  grid-template-columns: repeat(3, minmax(0, 1fr));
   gap: 8px;
 }
 
@@ -73,13 +73,30 @@
   padding: 0 0 8px 14px;
 }
 
-@media (max-width: 999px) {
+/* The filter takes a row of its own, above the four bands. */
+@media (min-width: 760px) and (max-width: 1099px) and (min-height: 560px) {
   .bands {
+    grid-template-columns: repeat(4, minmax(0, 1fr));
+  }
+
+  .bands > :first-child {
+    display: grid;
+    grid-column: 1 / -1;
     grid-template-columns: repeat(3, minmax(0, 1fr));
+    align-items: center;
+    height: 86px;
+    padding-top: 10px;
+    column-gap: 32px;
   }
 }
 
-@media (max-width: 599px), (max-height: 559px) {
+@media (max-width: 759px) {
+  .positionEq {
+    grid-template-columns: minmax(0, 1fr);
+  }
+}
+
+@media (max-width: 759px), (max-height: 559px) {
   .eq {
     gap: 6px;
   }

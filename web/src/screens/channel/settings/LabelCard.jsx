@@ -21,7 +21,7 @@ export default function LabelCard({channelId}) {
   const [isRenaming, setIsRenaming] = useState(false);
 
   return (
-    <Card title={t('label.title')} className={styles.labelCard}>
+    <Card title={t('label.title')} className={styles.wide}>
       <button
         type="button"
         aria-label={t('label.rename', {name})}

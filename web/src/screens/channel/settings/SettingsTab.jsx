@@ -5,6 +5,7 @@ import useMediaQuery, {
 import {parseChannelId} from '../../../utils/channels';
 import ChannelStrip from '../../mixer/ChannelStrip';
 import MasterStrip from '../../mixer/MasterStrip';
+import BalanceCard from './BalanceCard';
 import BusCard from './BusCard';
 import GroupCards from './GroupCards';
 import InputCard from './InputCard';
@@ -17,7 +18,7 @@ const CHANNEL_CARDS = [LabelCard, LinkCard, InputCard, GroupCards];
 const CARDS_BY_SECTION = {
   aux: [LabelCard, BusCard, GroupCards],
   dcas: [LabelCard, MembersCard],
-  master: [LabelCard],
+  master: [LabelCard, BalanceCard],
 };
 
 /** The Channel tab: the strip, beside the cards that apply to its section. */

@@ -3,7 +3,6 @@
   flex: 1;
   grid-template: minmax(0, 1fr) / 120px minmax(0, 1fr);
   min-height: 0;
-  gap: 8px;
 }
 
 .strip {
@@ -13,20 +12,23 @@
 }
 
 .cards {
-  display: grid;
-  grid-auto-rows: max-content;
-  grid-template-columns: repeat(auto-fit, minmax(240px, 1fr));
+  display: flex;
+  flex-wrap: wrap;
+  align-content: flex-start;
   overflow-y: auto;
-  gap: 8px;
+}
+
+.cards > section {
+  flex: 1 1 240px;
+  margin: 0 0 8px 8px;
 }
 
 .cards [role='switch'] {
   width: 100%;
 }
 
-.labelCard,
-.wide {
-  grid-column: 1 / -1;
+.cards > .wide {
+  flex-basis: 100%;
 }
 
 .name {
@@ -90,15 +92,10 @@
 @media (max-width: 599px), (max-height: 559px) {
   .settings {
     grid-template-columns: 92px minmax(0, 1fr);
-    gap: 6px;
   }
 }
 
 @media (max-width: 699px) {
-  .cards {
-    grid-template-columns: minmax(0, 1fr);
-  }
-
   .swatches {
     grid-template-columns: repeat(4, minmax(0, 1fr));
   }
