@@ -102,25 +102,29 @@ func (w *sendWriter) startRamp() {
 
 // advanceRamp takes a step only after the previous one has been sent, because the scheduler would merge the two into a jump.
 func (w *sendWriter) advanceRamp() {
-	isWaiting := w.hub.Console.CountPending(console.ClassMusician, w.ownerID) > 0
-	hasRampedMove := false
+	hasRampedMove, isSwitchingOn := false, false
 	for _, moving := range w.moves {
-		isWaiting = isWaiting || moving.cancelReadBack != nil
 		hasRampedMove = hasRampedMove || moving.isRamped
+		isSwitchingOn = isSwitchingOn || moving.cancelReadBack != nil
 	}
 	if !hasRampedMove {
 		w.onSettled()
 		return
 	}
 	w.rampTimer.Reset(rampInterval)
-	if isWaiting {
-		w.waitedIntervalCount += min(w.rampStep, 1)
-		return
+	isSending := w.hub.Console.CountPending(console.ClassMusician, w.ownerID) > 0
+	switch {
+	case isSwitchingOn, isSending && w.rampStep == 0:
+		// Nothing has become louder yet, so this time is not part of the ramp.
+		w.waitedIntervalCount = 0
+	case isSending:
+		w.waitedIntervalCount++
+	default:
+		w.rampStep += min(1+w.waitedIntervalCount, maxRampAdvance)
+		w.waitedIntervalCount = 0
+		// A refusal has cancelled the ramp, and no request waits for it.
+		_ = w.writeMoves()
 	}
-	w.rampStep += min(1+w.waitedIntervalCount, maxRampAdvance)
-	w.waitedIntervalCount = 0
-	// A refusal has cancelled the ramp, and no request waits for it.
-	_ = w.writeMoves()
 }
 
 // getAllowedLevel returns how far the move may have come by now.

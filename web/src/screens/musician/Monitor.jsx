@@ -1,17 +1,17 @@
+import moreIcon from '@material-design-icons/svg/filled/more_vert.svg?raw';
 import tuneIcon from '@material-design-icons/svg/filled/tune.svg?raw';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
+import IconButton from '../../components/IconButton';
 import StatusDot from '../../components/StatusDot';
 import classNames from '../../utils/classNames';
 import {formatBuses} from '../../utils/headphones';
 import BalanceFaders from './BalanceFaders';
 import styles from './Monitor.module.css';
 import MonitorNotice from './MonitorNotice';
-import OptionsButton from './OptionsButton';
 import SavedMixes from './SavedMixes';
-import TrimsSheet from './TrimsSheet';
 import useCanAdjust from './useCanAdjust';
+import useLazySheet from './useLazySheet';
 import useScreenHint from './useScreenHint';
 
 /** The musician's mix: Me and Band, trims and saved mixes. `bus` is the claim's entry of `monitors.buses`. */
@@ -19,7 +19,8 @@ export default function Monitor({claim, bus}) {
   const {t} = useTranslation('musician');
   const canAdjust = useCanAdjust(bus);
   const screenHint = useScreenHint();
-  const [isTrimsOpen, setIsTrimsOpen] = useState(false);
+  const trims = useLazySheet(() => import('./TrimsSheet'));
+  const options = useLazySheet(() => import('./OptionsSheet'));
 
   return (
     <div className={styles.monitor}>
@@ -31,13 +32,14 @@ export default function Monitor({claim, bus}) {
             {t('monitor.bus', {bus: formatBuses(bus.buses)})}
           </p>
         </div>
-        <Button icon={tuneIcon} onClick={() => setIsTrimsOpen(true)}>
+        <Button icon={tuneIcon} onClick={trims.open}>
           {t('trims.title')}
         </Button>
-        <OptionsButton
-          bus={bus}
-          canAdjust={canAdjust}
-          screenHint={screenHint}
+        <IconButton
+          variant="plain"
+          icon={moreIcon}
+          label={t('monitor.options')}
+          onClick={options.open}
         />
       </header>
       <div className={styles.faders}>
@@ -47,16 +49,24 @@ export default function Monitor({claim, bus}) {
             bus={bus}
             canAdjust={canAdjust}
             screenHint={screenHint}
-            onOpenTrims={() => setIsTrimsOpen(true)}
+            onOpenTrims={trims.open}
           />
         </div>
       </div>
       <SavedMixes canRecall={canAdjust} />
-      {isTrimsOpen && (
-        <TrimsSheet
+      {trims.Sheet && (
+        <trims.Sheet
           claim={claim}
           canAdjust={canAdjust}
-          onClose={() => setIsTrimsOpen(false)}
+          onClose={trims.close}
+        />
+      )}
+      {options.Sheet && (
+        <options.Sheet
+          bus={bus}
+          canAdjust={canAdjust}
+          screenHint={screenHint}
+          onClose={options.close}
         />
       )}
     </div>

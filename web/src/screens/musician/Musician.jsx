@@ -7,13 +7,15 @@ import CapabilityGate from '../../components/CapabilityGate';
 import ContourBackground from '../../components/ContourBackground';
 import EmptyState from '../../components/EmptyState';
 import useValue from '../../hooks/useValue';
+import createLazyScreen from '../../utils/createLazyScreen';
 import {requestMonitor} from '../../utils/headphones';
 import {registerLocale} from '../../utils/i18n';
-import Monitor from './Monitor';
-import MonitorSelect from './MonitorSelect';
 import {SELECT_PATH} from './paths';
 
 registerLocale('musician', locale);
+
+const Monitor = createLazyScreen(() => import('./Monitor'));
+const MonitorSelect = createLazyScreen(() => import('./MonitorSelect'));
 
 function ApprovalWait() {
   const {t} = useTranslation('musician');

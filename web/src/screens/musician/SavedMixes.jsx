@@ -1,21 +1,18 @@
 import saveIcon from '@material-design-icons/svg/filled/bookmark_add.svg?raw';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import useValue from '../../hooks/useValue';
-import NamePromptSheet from '../../modals/NamePromptSheet';
 import {requestMonitor} from '../../utils/headphones';
-import MixListSheet from './MixListSheet';
-import saveMix from './saveMix';
 import styles from './SavedMixes.module.css';
+import useLazySheet from './useLazySheet';
 
 /** The musician's saved mixes, each recalled by one tap, and the way to save another. */
 export default function SavedMixes({canRecall}) {
   const {t} = useTranslation('musician');
   const mixes = useValue('monitor.mixes');
   const currentMixId = useValue('monitor.mixId');
-  const [openSheet, setOpenSheet] = useState(null);
-  const closeSheet = () => setOpenSheet(null);
+  const saving = useLazySheet(() => import('./SaveMixSheet'));
+  const editing = useLazySheet(() => import('./MixListSheet'));
 
   return (
     <section className={styles.section}>
@@ -26,7 +23,7 @@ export default function SavedMixes({canRecall}) {
             variant="plain"
             aria-label={t('mixes.editLabel')}
             className={styles.edit}
-            onClick={() => setOpenSheet('list')}>
+            onClick={editing.open}>
             {t('mixes.edit')}
           </Button>
         )}
@@ -46,20 +43,11 @@ export default function SavedMixes({canRecall}) {
           </Button>
         ))}
       </div>
-      <Button isPill icon={saveIcon} onClick={() => setOpenSheet('save')}>
+      <Button isPill icon={saveIcon} onClick={saving.open}>
         {t('mixes.save')}
       </Button>
-      {openSheet === 'save' && (
-        <NamePromptSheet
-          title={t('mixes.save')}
-          label={t('mixes.name')}
-          onSubmit={name => saveMix(name, {isSilent: true})}
-          onClose={closeSheet}
-        />
-      )}
-      {openSheet === 'list' && (
-        <MixListSheet mixes={mixes} onClose={closeSheet} />
-      )}
+      {saving.Sheet && <saving.Sheet onClose={saving.close} />}
+      {editing.Sheet && <editing.Sheet mixes={mixes} onClose={editing.close} />}
     </section>
   );
 }
