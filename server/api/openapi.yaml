@@ -343,13 +343,14 @@ components:
 
     BridgeStatus:
       type: object
-      required: [version, startedAt, port, lanAddress, pinRequired, clients, errors, console]
+      required: [version, startedAt, port, lanAddress, pinRequired, goroutineCount, clients, errors, console]
       properties:
         version: {type: string}
         startedAt: {type: string, format: date-time}
         port: {type: integer}
         lanAddress: {type: string, description: Empty while the server listens on loopback only.}
         pinRequired: {type: boolean}
+        goroutineCount: {type: integer, description: Grows only with the number of connections.}
         clients:
           type: array
           items: {$ref: '#/components/schemas/ConnectedClient'}

@@ -3,6 +3,7 @@ package httpapi
 import (
 	"errors"
 	"net/http"
+	"runtime"
 	"time"
 
 	"github.com/gin-gonic/gin"
@@ -18,14 +19,15 @@ const maxBatteryLevel = 100
 
 // bridgeStatus is the schema BridgeStatus, built from the types of the packages that own its parts.
 type bridgeStatus struct {
-	Version       string              `json:"version"`
-	StartedAt     time.Time           `json:"startedAt"`
-	Port          int                 `json:"port"`
-	LANAddress    string              `json:"lanAddress"`
-	IsPinRequired bool                `json:"pinRequired"`
-	Clients       []hub.ClientSummary `json:"clients"`
-	Errors        []hub.Problem       `json:"errors"`
-	Console       setup.Status        `json:"console"`
+	Version        string              `json:"version"`
+	StartedAt      time.Time           `json:"startedAt"`
+	Port           int                 `json:"port"`
+	LANAddress     string              `json:"lanAddress"`
+	IsPinRequired  bool                `json:"pinRequired"`
+	GoroutineCount int                 `json:"goroutineCount"`
+	Clients        []hub.ClientSummary `json:"clients"`
+	Errors         []hub.Problem       `json:"errors"`
+	Console        setup.Status        `json:"console"`
 }
 
 func (h *handler) GetHealth(c *gin.Context) {
@@ -34,10 +36,11 @@ func (h *handler) GetHealth(c *gin.Context) {
 
 func (h *handler) GetStatus(c *gin.Context) {
 	status := bridgeStatus{
-		Version:       h.Version,
-		StartedAt:     h.startedAt,
-		IsPinRequired: h.Auth.IsPinRequired(),
-		Console:       h.Bridge.Setup.GetStatus(),
+		Version:        h.Version,
+		StartedAt:      h.startedAt,
+		IsPinRequired:  h.Auth.IsPinRequired(),
+		GoroutineCount: runtime.NumGoroutine(),
+		Console:        h.Bridge.Setup.GetStatus(),
 	}
 	status.Port, status.LANAddress = h.Network.GetAddress()
 	status.Clients, status.Errors = h.Bridge.Hub.Summarize()
