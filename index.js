@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 import {registerRootComponent} from 'expo';
 import {randomUUID} from 'expo-crypto';
+import {getIpAddressAsync} from 'expo-network';
 import * as SecureStore from 'expo-secure-store';
 import App from './App';
 import bridgeService from './modules/bridge-service';
@@ -15,7 +16,7 @@ import {createUsbConsolePort} from './services/usbConsolePort';
 
 const services = createAppServices({
   consolePort: createUsbConsolePort(usbMidi),
-  bridgeProcess: createBridgeProcess(bridgeService),
+  bridgeProcess: createBridgeProcess(bridgeService, getIpAddressAsync),
   startRelay: options => startMidiRelay({...options, WebSocket}),
   http: axios.create(),
   getServerOrigin: port => `http://127.0.0.1:${port}`,

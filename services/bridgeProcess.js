@@ -1,4 +1,4 @@
-import {selectLanAddress} from './networkAddress';
+import {createLanAddressStore} from './networkAddress';
 
 const STATUSES_BY_EXIT_CODE = {3: 'portInUse', 4: 'storageFailed'};
 
@@ -23,8 +23,10 @@ const STATUSES_BY_EXIT_CODE = {3: 'portInUse', 4: 'storageFailed'};
  * and battery. Each `on...` function returns its unsubscriber.
  *
  * @param {object} bridgeService The native module of `modules/bridge-service`.
+ * @param {() => Promise<string>} getWifiAddress expo-network's `getIpAddressAsync`.
  */
-export function createBridgeProcess(bridgeService) {
+export function createBridgeProcess(bridgeService, getWifiAddress) {
+  const lanAddressStore = createLanAddressStore(bridgeService, getWifiAddress);
   let parameters = null;
 
   function subscribe(eventName, listener) {
@@ -38,9 +40,6 @@ export function createBridgeProcess(bridgeService) {
     }
     return parameters;
   }
-
-  const getAddress = () =>
-    selectLanAddress(bridgeService.listNetworkInterfaces());
 
   return {
     /**
@@ -78,20 +77,12 @@ export function createBridgeProcess(bridgeService) {
     onStateChange: listener =>
       subscribe('onServerState', state => listener(toProcessState(state))),
 
-    /** @returns {ReturnType<typeof selectLanAddress>} */
-    getAddress,
+    /** @returns {import('./networkAddress').LanAddress|null} */
+    getAddress: () => lanAddressStore.getState().lanAddress,
 
     /** Calls `listener` when the selected address changes or disappears. */
-    onAddressChange(listener) {
-      let previous = getAddress();
-      return subscribe('onNetworkChange', ({networkInterfaces}) => {
-        const current = selectLanAddress(networkInterfaces);
-        if (JSON.stringify(current) !== JSON.stringify(previous)) {
-          previous = current;
-          listener(current);
-        }
-      });
-    },
+    onAddressChange: listener =>
+      lanAddressStore.subscribe(({lanAddress}) => listener(lanAddress)),
 
     /** @returns {{level: number, isCharging: boolean}|null} */
     getBattery: () => bridgeService.getBattery(),

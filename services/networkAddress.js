@@ -1,15 +1,17 @@
+import {createStore} from 'zustand/vanilla';
+import {shallow} from 'zustand/vanilla/shallow';
+
 /**
  * @typedef {object} NetworkInterface
  * @property {string} name The kernel's name, such as `wlan0`.
- * @property {'wifi'|'ethernet'|'cellular'|'vpn'|'unknown'} transport `unknown`
- *   when Android does not list the interface as a network, as for a hotspot.
  * @property {string[]} addresses
  */
 
+/** @typedef {{address: string, kind: 'ethernet'|'hotspot'|'wifi'}} LanAddress */
+
 const KINDS_BY_PRIORITY = ['ethernet', 'hotspot', 'wifi'];
 
-// An allowlist, because an idle cellular interface also has an unknown
-// transport and often a private address.
+// Allowlists, because cellular and VPN interfaces also have private addresses.
 const HOTSPOT_NAME_PATTERN = /^(ap|ap_br_\w+|softap|swlan|wlan|wifi)\d+$/;
 const ETHERNET_NAME_PATTERN = /^eth\d+$/;
 
@@ -23,13 +25,17 @@ const PRIVATE_IPV4_PATTERN =
  * it, even while the phone is also a member of another network.
  *
  * @param {NetworkInterface[]} networkInterfaces
- * @returns {{address: string, kind: 'ethernet'|'hotspot'|'wifi'}|null}
+ * @param {string|null} wifiAddress The phone's address as a WiFi client.
+ * @returns {LanAddress|null}
  */
-export function selectLanAddress(networkInterfaces) {
-  const candidates = networkInterfaces.flatMap(networkInterface =>
-    networkInterface.addresses
+export function selectLanAddress(networkInterfaces, wifiAddress) {
+  const candidates = networkInterfaces.flatMap(({name, addresses}) =>
+    addresses
       .filter(address => PRIVATE_IPV4_PATTERN.test(address))
-      .map(address => ({address, kind: getKind(networkInterface)})),
+      .map(address => ({
+        address,
+        kind: address === wifiAddress ? 'wifi' : getKindByName(name),
+      })),
   );
   return (
     KINDS_BY_PRIORITY.map(kind =>
@@ -38,10 +44,36 @@ export function selectLanAddress(networkInterfaces) {
   );
 }
 
-function getKind({name, transport}) {
-  if (transport !== 'unknown') {
-    return transport;
+/**
+ * Creates a store of `{lanAddress}` that follows the phone's interfaces.
+ *
+ * @param {object} bridgeService The native module of `modules/bridge-service`.
+ * @param {() => Promise<string>} getWifiAddress Resolves to `0.0.0.0` unless
+ *   the phone is a WiFi client, so it cannot supply a hotspot's address.
+ */
+export function createLanAddressStore(bridgeService, getWifiAddress) {
+  const initialInterfaces = bridgeService.listNetworkInterfaces();
+  const store = createStore(() => ({
+    lanAddress: selectLanAddress(initialInterfaces, null),
+  }));
+
+  async function updateLanAddress(networkInterfaces) {
+    // A device without WiFi rejects, and can still have Ethernet.
+    const wifiAddress = await getWifiAddress().catch(() => null);
+    const lanAddress = selectLanAddress(networkInterfaces, wifiAddress);
+    if (!shallow(lanAddress, store.getState().lanAddress)) {
+      store.setState({lanAddress});
+    }
   }
+
+  bridgeService.addListener('onNetworkPoll', ({networkInterfaces}) =>
+    updateLanAddress(networkInterfaces),
+  );
+  updateLanAddress(initialInterfaces);
+  return store;
+}
+
+function getKindByName(name) {
   if (ETHERNET_NAME_PATTERN.test(name)) {
     return 'ethernet';
   }

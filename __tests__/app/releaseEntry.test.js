@@ -3,9 +3,7 @@ import bridgeService from '../../modules/bridge-service';
 
 jest.mock('../../modules/bridge-service', () => ({
   addListener: jest.fn(),
-  listNetworkInterfaces: () => [
-    {name: 'wlan0', transport: 'wifi', addresses: ['192.168.1.42']},
-  ],
+  listNetworkInterfaces: () => [{name: 'wlan0', addresses: ['192.168.1.42']}],
   getBattery: () => null,
   start: jest.fn(),
 }));
@@ -16,6 +14,9 @@ jest.mock('../../modules/usb-midi', () => ({
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock('expo-network', () => ({
+  getIpAddressAsync: async () => '192.168.1.42',
+}));
 jest.mock('expo-secure-store', () => ({
   getItemAsync: async key => `stored-${key}`,
 }));

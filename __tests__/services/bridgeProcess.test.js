@@ -8,26 +8,32 @@ const parameters = {
   ownerToken: 'owner-token',
   pinHash: 'pin-hash',
 };
-const wifi = {name: 'wlan0', transport: 'wifi', addresses: ['192.168.1.20']};
-const cellular = {
-  name: 'rmnet0',
-  transport: 'cellular',
-  addresses: ['10.1.1.1'],
-};
+const wifi = {name: 'wlan0', addresses: ['192.168.1.20']};
+const cellular = {name: 'rmnet0', addresses: ['10.1.1.1']};
 
 let bridgeService;
+let getWifiAddress;
 let bridgeProcess;
 
-beforeEach(() => {
+const flushPromises = () => new Promise(setImmediate);
+
+beforeEach(async () => {
   bridgeService = createFakeNativeModule({
     start: jest.fn(),
     setCommand: jest.fn(),
     listNetworkInterfaces: () => [wifi],
   });
-  bridgeProcess = createBridgeProcess(bridgeService);
+  getWifiAddress = jest.fn(async () => '192.168.1.20');
+  bridgeProcess = createBridgeProcess(bridgeService, getWifiAddress);
+  await flushPromises();
 });
 
 const getLastCommand = () => bridgeService.start.mock.lastCall[0];
+
+function pollInterfaces(networkInterfaces) {
+  bridgeService.emit('onNetworkPoll', {networkInterfaces});
+  return flushPromises();
+}
 
 test('start passes settings as arguments and secrets in the environment', async () => {
   await bridgeProcess.start(parameters);
@@ -88,11 +94,36 @@ test.each([
   },
 );
 
-test('onAddressChange reports only changes of the selected address', () => {
+test('getAddress identifies WiFi before the first poll', () => {
+  expect(bridgeProcess.getAddress()).toEqual({
+    address: '192.168.1.20',
+    kind: 'wifi',
+  });
+});
+
+test('getAddress finds a hotspot, for which there is no WiFi address', async () => {
+  getWifiAddress.mockResolvedValue('0.0.0.0');
+  await pollInterfaces([{name: 'wlan0', addresses: ['192.168.43.1']}]);
+  expect(bridgeProcess.getAddress()).toEqual({
+    address: '192.168.43.1',
+    kind: 'hotspot',
+  });
+});
+
+test('getAddress finds Ethernet when getWifiAddress rejects', async () => {
+  getWifiAddress.mockRejectedValue(new Error('no WiFi service'));
+  await pollInterfaces([{name: 'eth0', addresses: ['10.0.0.5']}]);
+  expect(bridgeProcess.getAddress()).toEqual({
+    address: '10.0.0.5',
+    kind: 'ethernet',
+  });
+});
+
+test('onAddressChange reports only changes of the selected address', async () => {
   const listener = jest.fn();
   bridgeProcess.onAddressChange(listener);
   for (const networkInterfaces of [[wifi, cellular], [cellular], [wifi]]) {
-    bridgeService.emit('onNetworkChange', {networkInterfaces});
+    await pollInterfaces(networkInterfaces);
   }
   expect(listener.mock.calls).toEqual([
     [null],

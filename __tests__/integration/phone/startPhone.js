@@ -60,7 +60,7 @@ export async function launchPhone({
   const http = axios.create({proxy: false});
   const services = createAppServices({
     consolePort: createUsbConsolePort(createSimulatedUsbMidi(simulator)),
-    bridgeProcess: createBridgeProcess(bridgeService),
+    bridgeProcess: createBridgeProcess(bridgeService, async () => '0.0.0.0'),
     startRelay: options => startMidiRelay({...options, WebSocket}),
     http,
     getServerOrigin,
