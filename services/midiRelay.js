@@ -77,6 +77,10 @@ function startMidiRelay({consolePort, url, ownerToken, WebSocket, onClose}) {
     socket.binaryType = 'arraybuffer';
     socket.onopen = () => {
       isSocketOpen = !isStopped;
+      // React Native on Android ignores close() on a socket that is connecting.
+      if (isStopped) {
+        socket.close();
+      }
     };
     socket.onmessage = sendToConsole;
     socket.onerror = ({error}) => fail({reason: 'socketClosed', error});

@@ -115,3 +115,11 @@ test('opens no socket if it was stopped while the port was opening', async () =>
   await flushPromises();
   expect(WebSocket).not.toHaveBeenCalled();
 });
+
+test('closes a socket that opens after stop', async () => {
+  const {relay, socket} = await startRelay();
+  relay.stop();
+  socket.close.mockClear();
+  socket.onopen();
+  expect(socket.close).toHaveBeenCalledTimes(1);
+});
