@@ -5,7 +5,7 @@ import {useBridgeState, useServices} from './useServices';
 export function useKeepScreenOn() {
   const {device} = useServices();
   const isEnabled = useBridgeState(
-    state => state.settings.keepAwake && state.server.state !== 'stopped',
+    state => state.settings.keepAwake && state.server.status !== 'stopped',
   );
   useEffect(() => {
     if (!isEnabled) {

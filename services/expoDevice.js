@@ -7,8 +7,13 @@ import {Linking} from 'react-native';
 export const expoDevice = {
   appVersion: Constants.expoConfig.version,
   copyText: setStringAsync,
-  activateKeepAwake: activateKeepAwakeAsync,
-  deactivateKeepAwake,
+  async activateKeepAwake() {
+    // While a destroyed activity's tag remains, no flag is set on the new window.
+    await deactivateKeepAwake();
+    await activateKeepAwakeAsync();
+  },
+  // Rejects once the activity is destroyed, when there is no window flag to clear.
+  deactivateKeepAwake: () => deactivateKeepAwake().catch(() => {}),
   openWifiSettings: () => Linking.sendIntent('android.settings.WIFI_SETTINGS'),
   openAppSettings: () => Linking.openSettings(),
 };

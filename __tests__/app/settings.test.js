@@ -1,7 +1,12 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {version} from '../../package.json';
 import {SCENARIOS} from '../../dev/phone/scenarios';
-import {getRequestBodies, pressTexts, renderApp} from './renderApp';
+import {
+  changeHardware,
+  getRequestBodies,
+  pressTexts,
+  renderApp,
+} from './renderApp';
 
 const PIN_FIELD = 'New PIN, 4 to 8 digits';
 
@@ -90,6 +95,12 @@ describe('keep screen on', () => {
     const {device} = await renderApp({}, 'Settings');
     await pressTexts('Keep screen on');
     expect(device.deactivateKeepAwake).toHaveBeenCalledTimes(1);
+  });
+
+  test('ends when the bridge stops', async () => {
+    const platform = await renderApp();
+    await changeHardware(platform, {server: {status: 'stopped'}});
+    expect(platform.device.deactivateKeepAwake).toHaveBeenCalledTimes(1);
   });
 
   test('reports a failed save', async () => {
