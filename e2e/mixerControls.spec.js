@@ -134,6 +134,15 @@ test.describe('dragging', () => {
     expect(changeDb).toBeLessThan(0.39);
   });
 
+  test('fine mode shows on other screens while it is on', async ({page}) => {
+    await getButton(page, 'Fine').click();
+    await page.getByRole('link', {name: 'Projects'}).click();
+    await expect(getSlider(page, 'Input 1 fader')).toBeHidden();
+    await getButton(page, 'Fine').click();
+
+    await expect(getButton(page, 'Fine')).toBeHidden();
+  });
+
   test('a double tap centres pan', async ({page}) => {
     const pan = getSlider(page, 'Input 1 pan');
     await dragSlider(pan, {x: -90});

@@ -1,4 +1,4 @@
-const {expect, test} = require('./fixtures');
+const {VIEWPORTS, expect, test} = require('./fixtures');
 const {
   dragSlider,
   expectConsoleToMatch,
@@ -106,6 +106,17 @@ test.describe('groups', () => {
     await getButton(page, 'Save').click();
 
     await expect(getButton(page, 'Mute group <b>Хор</b>')).toBeVisible();
+  });
+
+  test('a name being typed survives a rotation', async ({openEngineer}) => {
+    const page = await openEngineer();
+    await getButton(page, 'All mute groups').click();
+    await getButton(page, 'Rename Group 8').click();
+    await page.getByLabel('Name', {exact: true}).fill('Choir');
+    await page.setViewportSize(VIEWPORTS.phonePortrait);
+    await expect(getButton(page, 'Mute group FX')).toHaveCount(1);
+
+    await expect(page.getByLabel('Name', {exact: true})).toHaveValue('Choir');
   });
 
   test('strips show their link and their groups on the console', async ({

@@ -121,10 +121,17 @@
   }
 
   .side {
-    left: calc(50% + 13px);
+    left: calc(50% + var(--cap-width) / 2 - 2px);
   }
 
   .cap {
     border-radius: 6px;
+  }
+}
+
+@media (max-width: 359px),
+  (max-width: 759px) and (max-height: 559px) and (orientation: landscape) {
+  .fader {
+    --cap-width: 22px;
   }
 }

@@ -19,7 +19,7 @@
   font-weight: 700;
 }
 
-@media (max-width: 599px), (max-height: 559px) {
+@media (max-width: 759px), (max-height: 559px) {
   .mark::before {
     display: none;
   }

@@ -1,5 +1,3 @@
-import fineIcon from '@material-design-icons/svg/filled/straighten.svg?raw';
-import Button from '../../components/Button';
 import ScreenFrame from '../../components/ScreenFrame';
 import Tabs from '../../components/Tabs';
 import useMediaQuery, {
@@ -7,8 +5,8 @@ import useMediaQuery, {
   SHORT_SCREEN,
 } from '../../hooks/useMediaQuery';
 import useView from '../../hooks/useView';
-import useFineModeStore from '../../store/useFineModeStore';
 import classNames from '../../utils/classNames';
+import FineModeButton from '../engineer/FineModeButton';
 import ChannelStrip from './ChannelStrip';
 import MasterBar from './MasterBar';
 import MasterStrip from './MasterStrip';
@@ -22,7 +20,6 @@ import {t} from './text';
 /** One page of strips with its section tabs, pager and master. */
 export default function MixerSurface() {
   const [view, changeView] = useMixerView();
-  const {isFineMode, toggleFineMode} = useFineModeStore();
   const isPhone = useMediaQuery(`${NARROW_SCREEN}, ${SHORT_SCREEN}`);
   const {section, busNumber} = view;
   const channelIds = view.pages[view.pageNumber - 1];
@@ -39,6 +36,7 @@ export default function MixerSurface() {
   return (
     <ScreenFrame
       title={t('title')}
+      hasFineToggle
       toolbar={
         <Tabs
           label={t('sectionsLabel')}
@@ -54,15 +52,7 @@ export default function MixerSurface() {
             view={view}
             onSelect={pageNumber => changeView({pageNumber})}
           />
-          <Button
-            icon={fineIcon}
-            aria-label={t('fine')}
-            title={t('fineHint')}
-            isPressed={isFineMode}
-            variant={isFineMode ? 'primary' : undefined}
-            onClick={toggleFineMode}>
-            {!isPhone && t('fine')}
-          </Button>
+          <FineModeButton hasText={!isPhone} />
           <SendsControls view={view} isCompact={isPhone} onSelect={selectBus} />
         </div>
         <div className={styles.strips}>

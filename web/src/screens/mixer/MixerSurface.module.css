@@ -4,10 +4,9 @@
   --strip-gap: 6px;
   display: grid;
   flex: 1;
-  grid-template: 'controls controls' auto 'strips master' minmax(
-      0,
-      1fr
-    ) / minmax(0, 8.35fr) minmax(0, 1fr);
+  grid-template:
+    'controls controls' auto 'strips master' minmax(0, 1fr)
+    / minmax(0, 8.35fr) minmax(0, 1fr);
   gap: 8px calc(var(--strip-gap) * 2);
   min-height: 0;
 }
@@ -63,17 +62,16 @@
   }
 
   .strips {
-    grid-auto-rows: minmax(224px, 1fr);
+    grid-auto-rows: minmax(220px, 1fr);
     overflow-y: auto;
   }
 }
 
 @media (max-height: 559px) {
   .surface {
-    grid-template: 'controls master' auto 'strips strips' minmax(
-        0,
-        1fr
-      ) / auto minmax(300px, 1fr);
+    grid-template:
+      'controls master' auto 'strips strips' minmax(0, 1fr)
+      / auto minmax(300px, 1fr);
   }
 }
 
@@ -83,6 +81,7 @@
   }
 
   .strips {
+    grid-auto-rows: minmax(236px, 1fr);
     grid-template-columns: repeat(4, minmax(0, 1fr));
   }
 }

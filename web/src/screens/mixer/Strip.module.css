@@ -47,9 +47,7 @@
 
 @media (min-height: 560px) and (max-height: 699px) {
   .strip {
-    grid-template-rows:
-      var(--touch-size) var(--touch-size) var(--touch-size)
-      var(--touch-size) 4px minmax(0, 1fr) var(--touch-size) 48px;
+    grid-template-rows: 44px 52px 44px 44px 4px minmax(0, 1fr) 44px 48px;
   }
 }
 
@@ -61,7 +59,7 @@
       'fader badges' minmax(0, 1fr)
       'fader solo' var(--touch-size) 'fader mute' var(--touch-size)
       'name name' var(--touch-size)
-      / minmax(0, 1fr) var(--touch-size);
+      / minmax(0, 1fr) min(var(--touch-size), 52%);
     padding: 0;
   }
 

@@ -7,7 +7,7 @@
 }
 
 .value {
-  margin-bottom: 8px;
+  margin: 0 -8px 8px;
   color: var(--color-secondary-text);
   font-size: 11px;
   font-weight: 700;
