@@ -25,7 +25,9 @@ test('Routing diagram', async ({page, bridge, simulator}) => {
   await page.goto('/routing/trace/inputs.8');
   await expect(getNode(page, 'master')).toBeVisible();
   await captureAccessibleState(page, 'routing-trace');
+});
 
+test('Routing sources and inserts', async ({page}) => {
   await page.goto('/routing/patch/tracks.5');
   await expect(getOffers(page).first()).toBeVisible();
   await captureAccessibleState(page, 'routing-patch');
@@ -35,7 +37,10 @@ test('Routing diagram', async ({page, bridge, simulator}) => {
   await getButton(page, 'Inserts').click();
   await expect(getButton(page, 'Series').first()).toBeVisible();
   await captureAccessibleState(page, 'routing-inserts');
+});
 
+test('Routing of a claimed bus', async ({page, bridge, simulator}) => {
+  await claimBus(bridge, 'Drummer', 5);
   await page.goto('/routing');
   await patchNodes(page, 'outputs.auxA', 'master');
   await expect(page.getByRole('alertdialog')).toBeVisible();

@@ -2,8 +2,6 @@ package routing
 
 import (
 	"context"
-	"slices"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -97,19 +95,11 @@ func (s *Service) handleSave(request *hub.Request, payload profilePayload) error
 func (s *Service) capturePatches() map[string]any {
 	patches := map[string]any{}
 	for _, parameter := range s.listParameters() {
-		if view := s.link.GetView(parameter.Path); view != nil && s.link.CheckWritable(parameter) == nil {
-			patches[parameter.Path] = view
+		if s.isStorable(parameter) {
+			patches[parameter.Path] = s.link.GetView(parameter.Path)
 		}
 	}
-	if s.isMonitorSourceHeld() {
-		delete(patches, monitorSourcePath)
-	}
 	return patches
-}
-
-// isMonitorSourceHeld is true during an AUX solo, whose monitor source is no part of the routing.
-func (s *Service) isMonitorSourceHeld() bool {
-	return slices.ContainsFunc(s.hub.Values.ListPaths("held."), func(path string) bool { return strings.HasSuffix(path, monitorSourcePath) })
 }
 
 func (s *Service) handleRename(request *hub.Request, payload profilePayload) error {

@@ -104,8 +104,7 @@ func (s *Service) listDifferences(profile Profile) []patch {
 	var removals, additions []patch
 	for _, parameter := range s.listParameters() {
 		value, err := parameter.ConvertFromView(profile.Patches[parameter.Path])
-		current, isKnown := s.link.GetValue(parameter)
-		if err != nil || !isKnown || value == current || parameter.Path == monitorSourcePath && s.isMonitorSourceHeld() {
+		if current, _ := s.link.GetValue(parameter); err != nil || value == current || !s.isStorable(parameter) {
 			continue
 		}
 		if difference := (patch{console.Write{Parameter: parameter, Value: value}}); difference.isOff() {

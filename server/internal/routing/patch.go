@@ -68,6 +68,9 @@ func (s *Service) isConsoleLinked(parameter *roland.Parameter) bool {
 
 // handlePatch turns one `set` into one edit, with the other half of a pair and the inserts that must give way.
 func (s *Service) handlePatch(request *hub.Request, set hub.Set) (hub.Edit, error) {
+	if err := s.checkSynced(); err != nil {
+		return hub.Edit{}, err
+	}
 	write, err := s.hub.BuildWrite(set.Path, set.Value)
 	if err != nil {
 		return hub.Edit{}, err
@@ -80,10 +83,7 @@ func (s *Service) handlePatch(request *hub.Request, set hub.Set) (hub.Edit, erro
 	if partner := s.findPairedParameter(write.Parameter); partner != nil {
 		writes = append(writes, console.Write{Parameter: partner, Value: write.Value})
 	}
-	removals, err := s.listDisplacedInserts(requested)
-	if err != nil {
-		return hub.Edit{}, err
-	}
+	removals := s.listDisplacedInserts(requested)
 	if len(removals) > 0 && !request.IsConfirmed {
 		return hub.Edit{}, newEffectInUseError(removals)
 	}
@@ -102,12 +102,9 @@ func (s *Service) findPairedParameter(parameter *roland.Parameter) *roland.Param
 }
 
 // listDisplacedInserts returns the writes that take the effect out of the other channels that use a side it needs.
-func (s *Service) listDisplacedInserts(requested patch) ([]console.Write, error) {
+func (s *Service) listDisplacedInserts(requested patch) []console.Write {
 	if field, _ := parseField(requested.Parameter); field != fieldInserts || requested.isOff() {
-		return nil, nil
-	}
-	if err := s.checkSynced(); err != nil {
-		return nil, err
+		return nil
 	}
 	partner := s.findPairedParameter(requested.Parameter)
 	var removals []console.Write
@@ -120,7 +117,7 @@ func (s *Service) listDisplacedInserts(requested patch) ([]console.Write, error)
 			removals = append(removals, console.NewWrite(other, offRaw))
 		}
 	}
-	return removals, nil
+	return removals
 }
 
 func canShareEffect(firstMode, secondMode string) bool {

@@ -150,6 +150,18 @@ func TestUnknownProfileIsNotFound(t *testing.T) {
 	})
 }
 
+func TestListFollowsTheOpenProject(t *testing.T) {
+	runWith(t, nil, func(t *testing.T, f fixture) {
+		f.engineer.Call("project", payload{"action": "create", "name": "Album"})
+		f.saveProfile("Tracking")
+
+		f.engineer.Call("project", payload{"action": "create", "name": "Gig"})
+		f.Settle()
+
+		assert.Empty(t, listProfileNames(f.engineer))
+	})
+}
+
 func TestSaveIsRefusedWhileDisconnected(t *testing.T) {
 	runWith(t, nil, func(t *testing.T, f fixture) {
 		f.Console.Unplug()
@@ -170,5 +182,21 @@ func TestSavePastTheLimitIsRefused(t *testing.T) {
 		response := f.engineer.Request("routing", payload{"action": "save", "name": "Tracking"})
 
 		assert.Equal(t, payload{"error": "limit_reached", "limit": "routingProfiles", "maximum": 500.0}, response)
+	})
+}
+
+func TestOneUndoRevertsALoad(t *testing.T) {
+	runWith(t, nil, func(t *testing.T, f fixture) {
+		id := f.saveProfile("Tracking")
+		f.engineer.Set("inputs.7.recordTrack", "tracks.2")
+		f.engineer.Set("outputs.phones1.source", "monitor")
+		f.Settle()
+		expected := f.Console.TakeSnapshot()
+		require.NotContains(t, f.requestProfile("load", id), "error")
+
+		f.engineer.Call("history", payload{"action": "undo"})
+		f.Settle()
+
+		assert.Equal(t, expected, f.Console.TakeSnapshot())
 	})
 }

@@ -4,6 +4,7 @@ package routing
 import (
 	"context"
 	"slices"
+	"strings"
 
 	"longthrow/server/internal/console"
 	"longthrow/server/internal/hub"
@@ -94,7 +95,15 @@ func (s *Service) listParameters() []*roland.Parameter {
 	return parameters
 }
 
-// checkSynced refuses what needs the whole routing while part of it may be unknown or stale.
+// isStorable reports whether a profile saves and loads parameter now. The monitor
+// source that an AUX solo holds is no part of the routing.
+func (s *Service) isStorable(parameter *roland.Parameter) bool {
+	isHeld := parameter.Path == monitorSourcePath &&
+		slices.ContainsFunc(s.hub.Values.ListPaths("held."), func(path string) bool { return strings.HasSuffix(path, monitorSourcePath) })
+	return !isHeld && s.link.CheckWritable(parameter) == nil && s.link.GetView(parameter.Path) != nil
+}
+
+// checkSynced refuses a request while part of the routing, on which the rules depend, may be unknown or stale.
 func (s *Service) checkSynced() error {
 	switch {
 	case s.link.State() == console.StateDisconnected:

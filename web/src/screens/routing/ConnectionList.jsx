@@ -17,6 +17,7 @@ export default function ConnectionList({
   graph,
   nodeId,
   direction,
+  isShownEmpty,
   isReadOnly,
   onSelect,
 }) {
@@ -54,6 +55,9 @@ export default function ConnectionList({
     );
   }
 
+  if (edges.length === 0 && !isShownEmpty) {
+    return null;
+  }
   return (
     <div className={styles.connections}>
       <span className="caption">{t(`selection.${direction}`)}</span>

@@ -96,7 +96,12 @@ export default function Diagram({graph, selectedId, offers, onPress}) {
             </span>
           ))}
         </div>
-        <Wires graph={graph} layout={layout} trace={trace} />
+        <Wires
+          graph={graph}
+          layout={layout}
+          trace={trace}
+          selectedId={selectedId}
+        />
         {layout.columns.map(column => (
           <div
             key={column.id}

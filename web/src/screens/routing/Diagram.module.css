@@ -35,35 +35,36 @@
   fill: none;
   stroke-width: 1.5;
   stroke-linejoin: round;
-  stroke-opacity: 0.75;
 }
 
 .mix {
   stroke: var(--color-secondary-text);
   stroke-width: 1;
-  stroke-opacity: 0.12;
 }
 
 .insert {
   stroke-dasharray: 4 3;
 }
 
-.faded {
+/* A layer fades as a whole, so that wires which share a trunk do not add up. */
+.strong {
+  opacity: 0.8;
+}
+
+.weak {
+  opacity: 0.45;
+}
+
+.faint {
   opacity: 0.2;
 }
 
-.traced {
+.traced > .wire {
   stroke: var(--color-accent);
-  stroke-width: 2;
-  stroke-opacity: 1;
+  stroke-width: 1.75;
 }
 
-.traced.mix,
-.traced.send {
-  stroke-width: 1.25;
-}
-
-.traced.send {
+.traced > .send {
   stroke: var(--color-sends);
 }
 
@@ -73,7 +74,7 @@
 
 .node {
   position: absolute;
-  padding: 0 2px 0 6px;
+  padding: 0 1px 0 7px;
   border: 1px solid transparent;
   border-radius: 8px;
   background: linear-gradient(var(--node-colour), var(--node-colour)) left / 3px

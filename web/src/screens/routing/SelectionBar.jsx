@@ -34,7 +34,7 @@ export default function SelectionBar({
   const {name} = graph.nodes[selectedId];
   const {section, number} = parseChannelId(selectedId);
   const hasInserts =
-    profile.sections.fxReturns > 0 &&
+    graph.nodes['fxReturns.1'] &&
     findParameter(profile, `${selectedId}.inserts.1`);
   const modeHint =
     section === 'outputs' && graph.outputMode
@@ -61,6 +61,7 @@ export default function SelectionBar({
             graph={graph}
             nodeId={selectedId}
             direction={direction}
+            isShownEmpty={direction === 'from' && sources.length > 0}
             isReadOnly={isTracing}
             onSelect={onSelect}
           />

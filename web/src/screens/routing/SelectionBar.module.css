@@ -130,7 +130,7 @@
 }
 
 .send::before {
-  border-top: 1px solid var(--color-sends);
+  border-top: 2px solid var(--color-sends);
 }
 
 .insert::before {
@@ -159,12 +159,16 @@
   }
 
   .lists {
-    grid-template-columns: repeat(2, minmax(0, 1fr));
+    grid-auto-columns: max-content;
+    grid-auto-flow: column;
+    grid-template-columns: none;
+    overflow: auto hidden;
     column-gap: 10px;
+    scrollbar-width: thin;
   }
 
   .connections {
-    grid-template-columns: auto minmax(0, 1fr);
+    grid-template-columns: auto max-content;
     column-gap: 6px;
   }
 

@@ -1,12 +1,40 @@
 import {memo} from 'react';
 import classNames from '../../utils/classNames';
 import styles from './Diagram.module.css';
-import {formatWire} from './layout';
+import formatWire from './formatWire';
 
-const getEdgeKey = edge => `${edge.path} ${edge.sourceId}`;
+const ARROW_ID = 'routing-arrow';
 
-/** Draws the edges, and those of `trace` on top. AUX sends are many, so they show only in a trace. */
-function Wires({graph, layout, trace}) {
+const isIntoBus = edge => edge.kind === 'mix' || edge.kind === 'send';
+
+/** A jack has no colour, so its wire takes its input's. */
+function getColourNodeId({sourceId, destinationId, kind}) {
+  return kind === 'patch' && destinationId.startsWith('inputs.')
+    ? destinationId
+    : sourceId;
+}
+
+/**
+ * Draws the edges, and those of `trace` on top. Wires into buses are many, so they are
+ * weak unless they touch `selectedId`, and AUX sends show only in a trace.
+ */
+function Wires({graph, layout, trace, selectedId}) {
+  const tracedEdges = [...(trace?.edges ?? [])];
+  const isProminent = edge =>
+    !isIntoBus(edge) ||
+    [edge.sourceId, edge.destinationId].includes(selectedId);
+
+  const renderWires = (edges, markerEnd) =>
+    edges.map(edge => (
+      <path
+        key={`${edge.path} ${edge.sourceId}`}
+        d={formatWire(layout, edge)}
+        stroke={graph.nodes[getColourNodeId(edge)].colour}
+        markerEnd={markerEnd}
+        className={classNames(styles.wire, styles[edge.kind])}
+      />
+    ));
+
   return (
     <svg
       aria-hidden
@@ -14,44 +42,29 @@ function Wires({graph, layout, trace}) {
       width={layout.width}
       height={layout.height}>
       <marker
-        id="routing-arrow"
+        id={ARROW_ID}
         markerUnits="userSpaceOnUse"
-        markerWidth={8}
-        markerHeight={8}
-        refX={7}
-        refY={4}
+        markerWidth={7}
+        markerHeight={7}
+        refX={6}
+        refY={3.5}
         orient="auto">
-        <path d="M0,0L8,4L0,8Z" className={styles.arrow} />
+        <path d="M0,0L7,3.5L0,7Z" className={styles.arrow} />
       </marker>
-      <g className={trace && styles.faded}>
-        {graph.edges
-          .filter(edge => edge.kind !== 'send')
-          .map(edge => (
-            <path
-              key={getEdgeKey(edge)}
-              d={formatWire(layout, edge)}
-              stroke={graph.nodes[getColourNodeId(edge)].colour}
-              className={classNames(styles.wire, styles[edge.kind])}
-            />
-          ))}
+      <g className={styles.faint}>
+        {renderWires(graph.edges.filter(edge => edge.kind === 'mix'))}
       </g>
-      {[...(trace?.edges ?? [])].map(edge => (
-        <path
-          key={getEdgeKey(edge)}
-          d={formatWire(layout, edge)}
-          markerEnd="url(#routing-arrow)"
-          className={classNames(styles.wire, styles[edge.kind], styles.traced)}
-        />
-      ))}
+      <g className={trace ? styles.faint : styles.strong}>
+        {renderWires(graph.edges.filter(edge => !isIntoBus(edge)))}
+      </g>
+      <g className={classNames(styles.traced, styles.weak)}>
+        {renderWires(tracedEdges.filter(edge => !isProminent(edge)))}
+      </g>
+      <g className={styles.traced}>
+        {renderWires(tracedEdges.filter(isProminent), `url(#${ARROW_ID})`)}
+      </g>
     </svg>
   );
-}
-
-/** A jack has no colour, so its wire takes its input's. */
-function getColourNodeId({sourceId, destinationId, kind}) {
-  return kind === 'patch' && destinationId.startsWith('inputs.')
-    ? destinationId
-    : sourceId;
 }
 
 export default memo(Wires);

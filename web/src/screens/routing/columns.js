@@ -36,13 +36,14 @@ const listRbusRows = formatPrefix =>
  * Returns the columns from left to right, each `{id, rows}`; a row holds one
  * node id or a pair. `outputMode` is the node that stands for a console mode, or ''.
  */
-export default function listColumns(profile, outputMode) {
+export default function listColumns(profile, effectCount, outputMode) {
   const hasJacks = findParameter(profile, 'inputs.1.source');
   const hasOutputs = findParameter(profile, 'outputs.monitor.source');
   const jackRows = [
     ...toSingleRows(listIds('analog.', ANALOG_PAIR_COUNT)),
     ...listRbusRows(port => `${port}.`),
   ];
+  const effectIds = listChannelIds(profile, 'fxReturns').slice(0, effectCount);
   const busRows = [
     ['master'],
     ...toPairRows(listChannelIds(profile, 'aux')),
@@ -59,7 +60,7 @@ export default function listColumns(profile, outputMode) {
     {id: 'sources', rows: hasJacks ? jackRows : []},
     {id: 'inputs', rows: toPairRows(listChannelIds(profile, 'inputs'))},
     {id: 'tracks', rows: toPairRows(listChannelIds(profile, 'tracks'))},
-    {id: 'effects', rows: toSingleRows(listChannelIds(profile, 'fxReturns'))},
+    {id: 'effects', rows: toSingleRows(effectIds)},
     {id: 'buses', rows: busRows},
     {id: 'outputs', rows: hasOutputs ? outputRows : []},
   ].filter(column => column.rows.length > 0);

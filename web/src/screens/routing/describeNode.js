@@ -46,14 +46,13 @@ function describeOutput(nodeId, output) {
 
 function describeMixerChannel(nodeId, section, number) {
   const {name, label, isNamed, colour} = describeChannel(nodeId);
-  const detail =
-    section === 'fxReturns'
-      ? getValue(`effects.${number}.name`)
-      : getValue(`${nodeId}.musicianName`);
+  const presetName =
+    section === 'fxReturns' && getValue(`effects.${number}.presetName`);
   return {
     name: isNamed ? t('nodes.named', {name, label}) : name,
     title: name,
-    caption: isNamed ? [label, detail].filter(Boolean).join(' · ') : detail,
+    caption:
+      getValue(`${nodeId}.musicianName`) ?? (isNamed ? label : presetName),
     colour,
   };
 }

@@ -1,26 +1,22 @@
-// Where the nodes stand, and the course of the wires between them. Units are CSS pixels.
+// Where the nodes stand. Units are CSS pixels.
 
 export const HEADER_HEIGHT = 26;
 const NODE_HEIGHT = 44;
-const ROW_GAP = 8;
+export const ROW_GAP = 8;
 const ROW_PITCH = NODE_HEIGHT + ROW_GAP;
 const PAIR_GAP = 4;
 const PADDING = 12;
-const MIN_COLUMN_GAP = 36;
+const MIN_COLUMN_GAP = 22;
 const MAX_COLUMN_GAP = 150;
-const SINGLE_COLUMN_WIDTH = 88;
+const SINGLE_COLUMN_WIDTH = 92;
 const PAIRED_COLUMN_WIDTHS = {
-  sources: 112,
+  sources: 116,
   inputs: 160,
   tracks: 160,
-  effects: 96,
-  buses: 148,
-  outputs: 112,
+  effects: 84,
+  buses: 152,
+  outputs: 116,
 };
-/** How far from its row the lead of an inner node runs, and how far it overlaps the node. */
-const LEAD_OFFSET = 2.5;
-const LEAD_OVERLAP = 12;
-const LOOP_REACH = 26;
 
 const sum = numbers => numbers.reduce((total, number) => total + number, 0);
 
@@ -81,61 +77,9 @@ export function computeLayout(columns, availableWidth) {
   };
 }
 
-/** `side` is -1 for the left and 1 for the right. */
-const getSideX = ({left, width}, side) => (side > 0 ? left + width : left);
-
-/** Returns the points from `box` to its column's `side`. The far node of a pair passes its neighbour. */
-function listLeadPoints(layout, box, side) {
-  const boxX = getSideX(box, side);
-  const columnX = getSideX(layout.columns[box.columnIndex], side);
-  if (boxX === columnX) {
-    return [[boxX, box.top + box.height / 2]];
-  }
-  const x = boxX - side * LEAD_OVERLAP;
-  const edgeY = side > 0 ? box.top : box.top + box.height;
-  const laneY = edgeY - side * LEAD_OFFSET;
-  return [
-    [x, edgeY],
-    [x, laneY],
-    [columnX, laneY],
-  ];
-}
-
-function formatCurve([startX, startY], [endX, endY], controlX) {
-  const x = controlX ?? (startX + endX) / 2;
-  return `C${x},${startY} ${x},${endY} ${endX},${endY}`;
-}
-
-/** Returns the curves from `start` to `end`, which cross the columns between them in the gap below the source's row. */
-function formatSpan(layout, source, destination, start, end) {
-  const distance = destination.columnIndex - source.columnIndex;
-  if (distance === 0) {
-    return formatCurve(start, end, start[0] - LOOP_REACH);
-  }
-  if (Math.abs(distance) === 1) {
-    return formatCurve(start, end);
-  }
-  const side = Math.sign(distance);
-  const y = source.top + source.height + ROW_GAP / 2;
-  const entry = [getSideX(layout.columns[source.columnIndex + side], -side), y];
-  const exit = [
-    getSideX(layout.columns[destination.columnIndex - side], side),
-    y,
-  ];
-  return `${formatCurve(start, entry)}L${exit}${formatCurve(exit, end)}`;
-}
-
-/** Returns the SVG path of `edge`. It passes under no node. */
-export function formatWire(layout, edge) {
-  const source = layout.boxes[edge.sourceId];
-  const destination = layout.boxes[edge.destinationId];
-  const side = Math.sign(destination.columnIndex - source.columnIndex);
-  const head = listLeadPoints(layout, source, side || -1);
-  const tail = listLeadPoints(layout, destination, -side || -1).reverse();
-  const start = head[head.length - 1];
-  const span = formatSpan(layout, source, destination, start, tail[0]);
-  return `M${head.join('L')}${span}L${tail.join('L')}`;
-}
+/** Returns the x of a box's or a column's edge. `side` is -1 for the left and 1 for the right. */
+export const getSideX = ({left, width}, side) =>
+  side > 0 ? left + width : left;
 
 /** Returns the id of the nearest node from `nodeId` in the direction `[x, y]`, or undefined. */
 export function findNeighbourId(layout, nodeId, [x, y]) {

@@ -11,14 +11,14 @@ const listNodeIds = columns => columns.flatMap(column => column.rows.flat());
 
 function listObservedPaths(profile) {
   const buses = listNumbers(profile.sections.aux);
+  const effectCount = profile.sections.fxReturns;
   return [
+    'fxCount',
     'outputs.surround',
     'outputs.trackDirect',
     ...DIGITAL_INPUTS.map(name => `digitalInputs.${name}`),
-    ...listNumbers(profile.sections.fxReturns).map(
-      number => `effects.${number}.name`,
-    ),
-    ...listNodeIds(listColumns(profile, '')).flatMap(nodeId => [
+    ...listNumbers(effectCount).map(number => `effects.${number}.presetName`),
+    ...listNodeIds(listColumns(profile, effectCount, '')).flatMap(nodeId => [
       ...listPatchPaths(profile, nodeId),
       ...NODE_FIELDS.map(field => `${nodeId}.${field}`),
       ...buses.map(bus => `${nodeId}.sendOn.${bus}`),
@@ -29,7 +29,7 @@ function listObservedPaths(profile) {
 
 function buildGraph(profile) {
   const outputMode = getOutputMode();
-  const columns = listColumns(profile, outputMode);
+  const columns = listColumns(profile, getValue('fxCount'), outputMode);
   const nodeIds = listNodeIds(columns);
   const patchValues = nodeIds
     .flatMap(nodeId => listPatchPaths(profile, nodeId))
