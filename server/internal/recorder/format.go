@@ -28,7 +28,7 @@ func (s *Service) stateFormat(_ *hub.Request, payload formatPayload) error {
 	switch {
 	case hasSampleRate && !slices.Contains(statableSampleRates, payload.SampleRate), hasFrameRate && !frameRate.IsKnown():
 		return hub.NewError(hub.CodeInvalidRequest, "sampleRate %d or frameRate %.10q is not one of the console's", payload.SampleRate, payload.FrameRate)
-	case s.link.FindParameter("song.sampleRate") != nil, hasSampleRate && s.link.Profile().SampleRate != 0:
+	case hasSampleRate && !s.needsSampleRate(), hasFrameRate && s.link.FindParameter("sync.frameRate") != nil:
 		return hub.NewError(hub.CodeUnsupported, "the %s determines its own rates", s.link.Profile().Name)
 	}
 	if hasSampleRate {
@@ -39,6 +39,12 @@ func (s *Service) stateFormat(_ *hub.Request, payload formatPayload) error {
 		s.transport.StateFrameRate(frameRate)
 	}
 	return nil
+}
+
+// needsSampleRate is true on a model that has several sample rates and does not report the song's.
+func (s *Service) needsSampleRate() bool {
+	profile := s.link.Profile()
+	return profile != nil && profile.SampleRate == 0 && profile.FindParameter("song.sampleRate") == nil
 }
 
 func checkTime(seconds float64) error {
@@ -53,7 +59,7 @@ func (s *Service) requireSampleRate() (int, error) {
 	switch {
 	case sampleRate != 0:
 		return sampleRate, nil
-	case s.link.FindParameter("song.sampleRate") != nil:
+	case !s.needsSampleRate():
 		return 0, hub.NewError(hub.CodeNotReady, "the sample rate has not been read")
 	default:
 		return 0, hub.NewError("sample_rate_unknown", "the console does not report its sample rate: send stateFormat first")

@@ -94,6 +94,7 @@ func (s *Service) publishTransport() {
 	state.Publish("transport.isTakeRunning", s.IsTakeRunning())
 	state.Publish("transport.frameRate", s.transport.GetFrameRate().Name)
 	state.Publish("transport.sampleRate", s.transport.GetSampleRate())
+	state.Publish("transport.needsSampleRate", s.needsSampleRate())
 	_, canRetake := s.findRetakePoint()
 	state.Publish("transport.canRetake", canRetake)
 }

@@ -1,0 +1,72 @@
+import {useTranslation} from 'react-i18next';
+import Digits from '../../../components/Digits';
+import useValue from '../../../hooks/useValue';
+import useValues from '../../../hooks/useValues';
+import classNames from '../../../utils/classNames';
+import useArmedTracks from '../useArmedTracks';
+import styles from './TransportPanel.module.css';
+
+const UNKNOWN_TIME_CODE = '--:--:--:--';
+const PATHS = [
+  'transport.state',
+  'transport.frameRate',
+  'transport.isPositionKnown',
+];
+
+function TimeCode() {
+  return <Digits>{useValue('transport.timeCode')}</Digits>;
+}
+
+function ArmedSummary() {
+  const {t} = useTranslation('daw');
+  const {tracks, isComplete} = useArmedTracks();
+  if (tracks.length === 0) {
+    return t(isComplete ? 'display.noneArmed' : 'display.armedUnknown');
+  }
+  const names = tracks.map(({name, vTrack}) =>
+    vTrack ? `${name} ${t('track.vTrack', {number: vTrack})}` : name,
+  );
+  return (
+    <strong className={styles.armed}>
+      {t('display.armed', {names: names.join(', ')})}
+    </strong>
+  );
+}
+
+/** The transport's state and time code, and the armed tracks. A tap on the time opens Go to. */
+export default function TimeDisplay({canMove, onGoTo}) {
+  const {t} = useTranslation('daw');
+  const [state, frameRate, isPositionKnown] = useValues(PATHS);
+  const stateText = t(`states.${state}`);
+
+  return (
+    <div className={styles.display}>
+      <p role="status" className="caption truncate">
+        {frameRate
+          ? `${stateText} · ${t(`frameRates.${frameRate}`)}`
+          : stateText}
+      </p>
+      <button
+        type="button"
+        title={t('display.goTo')}
+        disabled={!canMove}
+        className={classNames(
+          styles.timeCode,
+          state === 'recording' && styles.armed,
+          !isPositionKnown && styles.unknown,
+        )}
+        onClick={onGoTo}>
+        <span role="timer" aria-label={t('display.timeCode')}>
+          {isPositionKnown ? <TimeCode /> : UNKNOWN_TIME_CODE}
+        </span>
+      </button>
+      <p className={classNames(styles.summary, 'truncate')}>
+        {isPositionKnown || state !== 'stopped' ? (
+          <ArmedSummary />
+        ) : (
+          t('display.positionUnknown')
+        )}
+      </p>
+    </div>
+  );
+}
