@@ -1,4 +1,4 @@
-export const METER_FLOOR_DB = -60;
+const METER_FLOOR_DB = -60;
 const RELEASE_DB_PER_MS = 12 / 1000;
 const PEAK_HOLD_MS = 1500;
 
