@@ -34,6 +34,11 @@ func (kind heldKind) getPath(parameter *roland.Parameter) string {
 	return string(kind) + parameter.Path
 }
 
+// GetMutedLevelPath returns the path of the stored value that holds the level of an AUX fader while its bus is muted.
+func GetMutedLevelPath(fader *roland.Parameter) string {
+	return heldMutedLevel.getPath(fader)
+}
+
 // GetControlPath returns the path of the parameter that a held value stands behind, and any other path unchanged.
 func GetControlPath(path string) string {
 	rest, isHeld := strings.CutPrefix(path, heldPrefix)

@@ -42,9 +42,10 @@ export default memo(function BandCard({channelId, band, isSelected, onSelect}) {
         {band.type && (
           <PathSwitch
             path={`${path}.on`}
-            label={t('eq.switch', {name: bandName})}
-            className={styles.bandSwitch}>
-            {t(band.type === 'peak' ? 'eq.peak' : 'eq.shelf')}
+            label={t('eq.switch', {name: bandName})}>
+            <span className={styles.bandType}>
+              {t(band.type === 'peak' ? 'eq.peak' : 'eq.shelf')}
+            </span>
           </PathSwitch>
         )}
       </div>

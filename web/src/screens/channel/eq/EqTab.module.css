@@ -47,7 +47,7 @@
   content: '';
 }
 
-.bandSwitch {
+.bandType {
   color: var(--color-secondary-text);
   font-size: 0.8125rem;
 }
@@ -87,6 +87,10 @@
     height: 86px;
     padding-top: 10px;
     column-gap: 32px;
+  }
+
+  .bandType {
+    display: none;
   }
 }
 
