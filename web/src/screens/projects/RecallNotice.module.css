@@ -1,0 +1,4 @@
+.bar {
+  margin-top: 6px;
+  background: var(--color-control);
+}
