@@ -13,32 +13,30 @@ import (
 	"longthrow/server/internal/backup"
 	"longthrow/server/internal/bridge/bridgetest"
 	"longthrow/server/internal/hub"
+	"longthrow/server/internal/project/projecttest"
 )
 
 type payload = bridgetest.Payload
 
 var settings = backup.Settings{Port: 8080, KeepAwake: true}
 
-// fixture is a running bridge with an engineer.
+// fixture adds backups to a running bridge.
 type fixture struct {
-	*bridgetest.Harness
-	t        *testing.T
-	engineer *bridgetest.Client
+	*projecttest.Fixture
+	t *testing.T
 }
 
 func run(t *testing.T, test func(t *testing.T, f *fixture)) {
 	t.Helper()
-	bridgetest.Run(t, bridgetest.Options{}, func(t *testing.T, harness *bridgetest.Harness) {
-		test(t, &fixture{Harness: harness, t: t, engineer: harness.Join(hub.Engineer, "engineer")})
-	})
+	projecttest.Run(t, bridgetest.Options{}, func(t *testing.T, f *projecttest.Fixture) { test(t, &fixture{f, t}) })
 }
 
 // createGig stores the project "Gig" with the scene "Verse" and a named channel.
 func (f *fixture) createGig() {
-	f.engineer.Set("inputs.1.name", "Bjørn 鼓")
-	f.engineer.Set("inputs.1.faderDb", -12.3)
-	f.engineer.Call("project", payload{"action": "create", "name": "Gig"})
-	f.engineer.Call("scene", payload{"action": "store", "name": "Verse"})
+	f.Engineer.Set("inputs.1.name", "Bjørn 鼓")
+	f.Engineer.Set("inputs.1.faderDb", -12.3)
+	f.CreateProject("Gig")
+	f.StoreScene("Verse")
 	bridgetest.Wait(5 * time.Second)
 }
 
@@ -60,15 +58,6 @@ func (f *fixture) restore(file []byte) backup.Summary {
 	require.NoError(f.t, err)
 	bridgetest.Wait(0)
 	return summary
-}
-
-// listNames returns the names in the published list at path.
-func (f *fixture) listNames(path string) []string {
-	names := []string{}
-	for _, entry := range f.engineer.Get(path).([]any) {
-		names = append(names, entry.(map[string]any)["name"].(string))
-	}
-	return names
 }
 
 // exportGig returns the backup of a bridge on which createGig ran.

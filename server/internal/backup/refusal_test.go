@@ -88,7 +88,7 @@ func TestBadFileIsRefusedWithItsCauseAndChangesNothing(t *testing.T) {
 
 func TestFileCutOffAnywhereIsCalledTruncated(t *testing.T) {
 	run(t, func(t *testing.T, f *fixture) {
-		f.engineer.Set("inputs.1.name", "Bjørn 鼓")
+		f.Engineer.Set("inputs.1.name", "Bjørn 鼓")
 		file := bytes.TrimSpace(f.export())
 		for length := range len(file) {
 			_, err := f.Backup.Preview(bytes.NewReader(file[:length]))

@@ -27,9 +27,9 @@ func TestRestoreOnFreshBridgeBringsBackProjectSceneAndNames(t *testing.T) {
 	run(t, func(t *testing.T, f *fixture) {
 		f.restore(file)
 
-		assert.Equal(t, "Gig", f.engineer.Get("project.name"))
-		assert.Equal(t, []string{"Verse"}, f.listNames("scenes"))
-		assert.Equal(t, "Bjørn 鼓", f.engineer.Get("inputs.1.name"))
+		assert.Equal(t, "Gig", f.Engineer.Get("project.name"))
+		assert.Equal(t, []string{"Verse"}, f.ListNames("scenes"))
+		assert.Equal(t, "Bjørn 鼓", f.Engineer.Get("inputs.1.name"))
 	})
 }
 
@@ -52,7 +52,7 @@ func TestRestoreWritesNothingToConsoleAndKeepsStoredMix(t *testing.T) {
 		bridgetest.Wait(time.Minute)
 
 		assert.Empty(t, f.Console.ListWrittenPaths())
-		assert.Equal(t, "differs", f.engineer.Get("project.mixState"))
+		assert.Equal(t, "differs", f.Engineer.Get("project.mixState"))
 		assert.Equal(t, decodeFile(t, file)["projects"], f.exportContent()["projects"])
 	})
 }
@@ -64,20 +64,20 @@ func TestRestoreRemovesWhatTheFileLacks(t *testing.T) {
 
 		f.restore(emptyFile)
 
-		assert.Empty(t, f.listNames("projects"))
-		assert.Empty(t, f.listNames("scenes"))
-		assert.Equal(t, "", f.engineer.Get("inputs.1.name"))
+		assert.Empty(t, f.ListNames("projects"))
+		assert.Empty(t, f.ListNames("scenes"))
+		assert.Equal(t, "", f.Engineer.Get("inputs.1.name"))
 	})
 }
 
 func TestRestoreKeepsLevelOfBusThatIsMutedNow(t *testing.T) {
 	file := exportGig(t)
 	run(t, func(t *testing.T, f *fixture) {
-		f.engineer.Set("aux.1.faderDb", -6.5)
-		f.engineer.Set("aux.1.mute", true)
+		f.Engineer.Set("aux.1.faderDb", -6.5)
+		f.Engineer.Set("aux.1.mute", true)
 
 		f.restore(file)
-		f.engineer.Set("aux.1.mute", false)
+		f.Engineer.Set("aux.1.mute", false)
 		f.Settle()
 
 		assert.Equal(t, -65, f.Console.GetRaw("aux.1.fader"))
@@ -87,23 +87,23 @@ func TestRestoreKeepsLevelOfBusThatIsMutedNow(t *testing.T) {
 func TestBackupHoldsWorkDoneBeforeAnyProject(t *testing.T) {
 	var file []byte
 	run(t, func(_ *testing.T, f *fixture) {
-		f.engineer.Set("tracks.2.name", "Snare")
-		f.engineer.Call("scene", payload{"action": "store", "name": "Soundcheck"})
+		f.Engineer.Set("tracks.2.name", "Snare")
+		f.StoreScene("Soundcheck")
 		file = f.export()
 	})
 	run(t, func(t *testing.T, f *fixture) {
 		f.restore(file)
 
-		assert.Empty(t, f.listNames("projects"))
-		assert.Equal(t, []string{"Soundcheck"}, f.listNames("scenes"))
-		assert.Equal(t, "Snare", f.engineer.Get("tracks.2.name"))
+		assert.Empty(t, f.ListNames("projects"))
+		assert.Equal(t, []string{"Soundcheck"}, f.ListNames("scenes"))
+		assert.Equal(t, "Snare", f.Engineer.Get("tracks.2.name"))
 	})
 }
 
 func TestBackupHoldsMoveThatHasNotBeenSavedYet(t *testing.T) {
 	run(t, func(t *testing.T, f *fixture) {
 		f.createGig()
-		f.engineer.Set("master.faderDb", -4.2)
+		f.Engineer.Set("master.faderDb", -4.2)
 
 		channels := findObject(f.exportContent(), "projects", "mix", "channels")
 
@@ -156,7 +156,7 @@ func TestPreviewSummarizesFileAndChangesNothing(t *testing.T) {
 		assert.Equal(t, []string{"Gig"}, summary.ProjectNames)
 		assert.Equal(t, 1, summary.SceneCount)
 		assert.Equal(t, settings, summary.Settings)
-		assert.Empty(t, f.listNames("projects"))
+		assert.Empty(t, f.ListNames("projects"))
 	})
 }
 
@@ -196,6 +196,6 @@ func TestRestoreIsRefusedWhenAutomaticBackupCannotBeWritten(t *testing.T) {
 		_, err := f.Backup.Restore(bytes.NewReader(emptyFile), settings)
 
 		require.Error(t, err)
-		assert.Equal(t, []string{"Gig"}, f.listNames("projects"))
+		assert.Equal(t, []string{"Gig"}, f.ListNames("projects"))
 	})
 }

@@ -56,7 +56,9 @@ func (h *handler) PreviewRestore(c *gin.Context) {
 }
 
 func (h *handler) RestoreBackup(c *gin.Context) {
-	receiveBackup(c, func(body io.Reader) (backup.Summary, error) { return h.Bridge.Backup.Restore(body, h.getBackupSettings()) })
+	receiveBackup(c, func(body io.Reader) (backup.Summary, error) {
+		return h.Bridge.Backup.Restore(body, h.getBackupSettings())
+	})
 }
 
 // getBackupSettings gives keepAwake its default, since only the phone app knows it.

@@ -24,7 +24,7 @@ func (p *planner) addValues(model *roland.Model, stored map[string]json.RawMessa
 		scope, controlPath := snapshot.GetScope(category), mixer.GetControlPath(path)
 		control := p.profile.FindParameter(controlPath)
 		switch {
-		case !p.options.Includes(scope):
+		case !p.options.Includes(scope) || bytes.Equal(p.hub.Values.GetJSON(path), stored[path]):
 		case controlPath == path:
 			p.addGroupValue(path, channelID, scope, stored[path])
 		case control == nil || path == mixer.GetMutedLevelPath(control) || !hasSameMeaning(model, p.profile.Model, control):

@@ -115,7 +115,9 @@ func (s *Store) DuplicateProject(ctx context.Context, sourceID string, duplicate
 
 // UpdateProject replaces the project that has record.ID.
 func (s *Store) UpdateProject(ctx context.Context, record project.Project) error {
-	return s.write(ctx, func(tx *gorm.DB) error { return checkAffected(tx.Select("*").Updates(newProjectRow(record)), record.ID) })
+	return s.write(ctx, func(tx *gorm.DB) error {
+		return checkAffected(tx.Select("*").Updates(newProjectRow(record)), record.ID)
+	})
 }
 
 // DeleteProject deletes the project with its scenes, routing profiles and monitor mixes.

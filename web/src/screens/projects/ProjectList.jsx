@@ -8,16 +8,13 @@ import NewProjectSheet from './NewProjectSheet';
 import ProjectRow from './ProjectRow';
 import shared from './Projects.module.css';
 
-/** Every project. It is absent until there is one. */
+/** Every project, the most recently changed first. */
 export default function ProjectList() {
   const {t} = useTranslation('projects');
   const projects = useValue('projects') ?? [];
   const openId = useValue('project.id');
   const [isCreating, setIsCreating] = useState(false);
 
-  if (projects.length === 0) {
-    return null;
-  }
   return (
     <Card
       title={t('title')}
@@ -27,6 +24,9 @@ export default function ProjectList() {
           {t('list.new')}
         </Button>
       }>
+      {projects.length === 0 && (
+        <p className={shared.hint}>{t('list.empty')}</p>
+      )}
       <ul aria-label={t('title')} className={shared.list}>
         {projects.map(project => (
           <ProjectRow

@@ -5,6 +5,7 @@ import CapabilityGate from '../../components/CapabilityGate';
 import ScreenFrame from '../../components/ScreenFrame';
 import Tabs from '../../components/Tabs';
 import useMediaQuery from '../../hooks/useMediaQuery';
+import classNames from '../../utils/classNames';
 import {registerLocale} from '../../utils/i18n';
 import BackupCard from './BackupCard';
 import ConsoleScenes from './ConsoleScenes';
@@ -25,12 +26,6 @@ export default function Projects() {
   const hasTwoColumns = useMediaQuery(TWO_COLUMN_SCREEN);
   const tabIds = ['scenes', 'console', ...(hasTwoColumns ? [] : ['all'])];
   const tabId = tabIds.find(id => location === `/projects/${id}`) ?? 'scenes';
-  const projects = (
-    <>
-      <ProjectList />
-      <BackupCard />
-    </>
-  );
 
   return (
     <ScreenFrame
@@ -43,18 +38,26 @@ export default function Projects() {
           onSelect={id => navigate(`/projects/${id}`)}
         />
       }>
+      {/* Both columns stay mounted, so that turning a tablet closes no sheet. */}
       <div className={styles.columns}>
-        <div key={tabId} className={styles.column}>
-          {tabId !== 'console' && <OpenProjectCard />}
-          {tabId === 'scenes' && <Scenes />}
-          {tabId === 'console' && (
+        <div className={styles.column} hidden={tabId === 'all'}>
+          {tabId === 'console' ? (
             <CapabilityGate capability="scenes" feature={t('console.feature')}>
               <ConsoleScenes />
             </CapabilityGate>
+          ) : (
+            <>
+              <OpenProjectCard />
+              <Scenes />
+            </>
           )}
-          {tabId === 'all' && projects}
         </div>
-        {hasTwoColumns && <div className={styles.side}>{projects}</div>}
+        <div
+          className={classNames(styles.column, hasTwoColumns && styles.side)}
+          hidden={!hasTwoColumns && tabId !== 'all'}>
+          <ProjectList />
+          <BackupCard />
+        </div>
       </div>
     </ScreenFrame>
   );

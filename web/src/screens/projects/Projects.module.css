@@ -4,16 +4,16 @@
   min-height: 0;
 }
 
-.column,
-.side {
+.column {
   display: flex;
+  flex: 1;
   flex-direction: column;
   min-width: 0;
   overflow-y: auto;
 }
 
-.column {
-  flex: 1;
+.column[hidden] {
+  display: none;
 }
 
 .side {
@@ -22,13 +22,11 @@
   margin-left: 8px;
 }
 
-.column > *,
-.side > * {
+.column > * {
   flex-shrink: 0;
 }
 
-.column > :not(:first-child),
-.side > :not(:first-child) {
+.column > :not(:first-child) {
   margin-top: 8px;
 }
 

@@ -1,12 +1,13 @@
 import addIcon from '@material-design-icons/svg/filled/add.svg?raw';
 import sceneIcon from '@material-design-icons/svg/filled/tune.svg?raw';
-import undoIcon from '@material-design-icons/svg/filled/undo.svg?raw';
+import undoIcon from '@material-design-icons/svg/filled/settings_backup_restore.svg?raw';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import CapabilityGate from '../../components/CapabilityGate';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
+import IconButton from '../../components/IconButton';
 import {useCapability} from '../../hooks/useProfile';
 import useValue from '../../hooks/useValue';
 import NamePromptSheet from '../../modals/NamePromptSheet';
@@ -53,13 +54,12 @@ export default function Scenes() {
               {t('scenes.store')}
             </Button>
             <SafeChannelsButton />
-            {canUndo && (
-              <Button
-                icon={undoIcon}
-                onClick={() => request('scene', {action: 'undoRecall'})}>
-                {t('scenes.undo')}
-              </Button>
-            )}
+            <IconButton
+              icon={undoIcon}
+              label={t('scenes.undo')}
+              disabled={!canUndo}
+              onClick={() => request('scene', {action: 'undoRecall'})}
+            />
           </div>
         )}
         {scenes.length === 0 ? (

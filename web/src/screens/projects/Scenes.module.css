@@ -1,11 +1,18 @@
 .actions {
   display: flex;
-  flex-wrap: wrap;
-  margin-right: -8px;
+  margin-bottom: 8px;
 }
 
-.actions > * {
-  margin: 0 8px 8px 0;
+.actions > button {
+  flex-shrink: 1;
+}
+
+.actions > :not(:last-child) {
+  margin-right: 6px;
+}
+
+.actions > :last-child {
+  margin-left: auto;
 }
 
 .more {

@@ -21,7 +21,9 @@ function describeOwner(section, number) {
     const ownName = getValue(`${section}.${number}.name`);
     return ownName || t(`owners.${section}`, buildVariables(number));
   }
-  return describeChannel(number ? `${section}.${number}` : section).name;
+  // An input and its track often have the same name.
+  const {name, label, isNamed} = describeChannel(number ? `${section}.${number}` : section);
+  return isNamed ? `${name} (${label})` : name;
 }
 
 function describeField(segments) {
@@ -52,7 +54,7 @@ function formatValue(value, path) {
   return unit === 'pan' ? formatPan(value) : formatWithUnit(value, unit);
 }
 
-/** Words one change of a preview: `{name: 'Kick fader', from: '0.0 dB', to: '−6.0 dB'}`. */
+/** Words one change of a preview: `{name: 'Kick (In 1) fader', from: '0.0 dB', to: '−6.0 dB'}`. */
 export default function describeChange({path, label, from, to}) {
   const [section, ...segments] = path.split('.');
   const number = Number(segments[0]) ? segments.shift() : undefined;
