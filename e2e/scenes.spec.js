@@ -80,7 +80,12 @@ test('a long recall shows progress and can be cancelled', async ({
   await storeScene(client, 'Verse');
   for (let number = 1; number <= 24; number++) {
     for (const section of ['input', 'track']) {
-      for (const name of ['fader_level', 'att', 'eq_low_gain', 'eq_high_gain']) {
+      for (const name of [
+        'fader_level',
+        'att',
+        'eq_low_gain',
+        'eq_high_gain',
+      ]) {
         simulator.setValue(section, number, name, -100);
       }
     }

@@ -18,14 +18,16 @@ const STRIPS = [
 
 /** The chart's names of what each scope holds. */
 const SCOPE_PATTERNS = {
-  faders: /^((offset_)?(fader_level|pan)|(aux\w+_)?(master_)?balance|((aux|dir)\d_)?master_level)$/,
+  faders:
+    /^((offset_)?(fader_level|pan)|(aux\w+_)?(master_)?balance|((aux|dir)\d_)?master_level)$/,
   mutes: /^mute$/,
   eq: /^(att|phase|eq_\w+)$/,
   dynamics: /^dynamics_(?!\w+_keyin)/,
   sends: /^aux\w+_(send_\w+|position|link\w*)$/,
 };
 /** With these at random, the console would itself move other parameters or refuse a value. */
-const UNSCRAMBLED_NAME = /^(link|fader_link|group|dynamics_type|dynamics_cmp_auto_gain)$/;
+const UNSCRAMBLED_NAME =
+  /^(link|fader_link|group|dynamics_type|dynamics_cmp_auto_gain)$/;
 
 let bridge;
 let client;
@@ -60,7 +62,10 @@ function scrambleEffect(number, patchNumber, seed) {
   const {parameters, delayLimit} =
     algorithms[simulator.getValue('effect', number, 'algorithm')];
   parameters.forEach((row, index) => {
-    if (row && ![delayLimit?.timeIndex, delayLimit?.shiftIndex].includes(index)) {
+    if (
+      row &&
+      ![delayLimit?.timeIndex, delayLimit?.shiftIndex].includes(index)
+    ) {
       const value = pickInteger(row[1], row[2], seed + index);
       simulator.setValue('effect', number, index, value);
     }

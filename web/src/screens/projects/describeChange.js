@@ -22,7 +22,9 @@ function describeOwner(section, number) {
     return ownName || t(`owners.${section}`, buildVariables(number));
   }
   // An input and its track often have the same name.
-  const {name, label, isNamed} = describeChannel(number ? `${section}.${number}` : section);
+  const {name, label, isNamed} = describeChannel(
+    number ? `${section}.${number}` : section,
+  );
   return isNamed ? `${name} (${label})` : name;
 }
 
