@@ -29,6 +29,12 @@ export function formatBuses([first, second]) {
     : describeChannel(`aux.${first}`).label;
 }
 
+/** Labels the buses of one mix, with the name that the engineer gave them: `AUX 5 · Vox ears`. */
+export function formatBusTitle(buses) {
+  const {name, isNamed} = describeChannel(`aux.${buses[0]}`);
+  return isNamed ? `${formatBuses(buses)} · ${name}` : formatBuses(buses);
+}
+
 /** Names an output's jack as the console's panel does. */
 export function formatJack(outputId) {
   const [, port, pair] = RBUS_OUTPUT_ID.exec(outputId) ?? [];

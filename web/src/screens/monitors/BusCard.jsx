@@ -15,6 +15,7 @@ import classNames from '../../utils/classNames';
 import {formatDb} from '../../utils/format';
 import {
   formatBuses,
+  formatBusTitle,
   formatOutputs,
   requestMonitor,
 } from '../../utils/headphones';
@@ -27,7 +28,7 @@ import SendPosition from './SendPosition';
 /** One headphone mix: its output, its musician, its level and the engineer's actions. */
 export default function BusCard({bus}) {
   const {t} = useTranslation('monitors');
-  const {name, isNamed, colour} = useChannel(`aux.${bus.id}`);
+  const {colour} = useChannel(`aux.${bus.id}`);
   const level = useLevelControl(`aux.${bus.id}`);
   const hasMeters = useCapability('meters');
   const [isQrOpen, setIsQrOpen] = useState(false);
@@ -41,7 +42,7 @@ export default function BusCard({bus}) {
       <header className={styles.row}>
         <div className={styles.text}>
           <h2 className={classNames(styles.title, 'truncate')}>
-            {isNamed ? `${label} · ${name}` : label}
+            {formatBusTitle(bus.buses)}
           </h2>
           <p
             className={

@@ -16,7 +16,16 @@
 }
 
 .reserved {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  padding: 8px 8px 8px 14px;
   border-radius: var(--radius);
+  background: var(--color-surface);
+}
+
+.reserved .hint {
+  margin: 0;
 }
 
 .choice {

@@ -33,9 +33,12 @@ export default function BalanceFaders({claim: {meChannelIds}, bus, canAdjust}) {
   const me = useBalanceControl('meLevel', canAdjust);
   const band = useBalanceControl('bandLevel', canAdjust);
   const activeIds = useValue('monitor.activeChannelIds');
-  const hasUnknownSends = useValue('monitor.unknownChannelIds').length > 0;
+  const unknownCount = useValue('monitor.unknownChannelIds').length;
   const meNames = useChannelNames(meChannelIds);
   const missingIds = meChannelIds.filter(id => !activeIds.includes(id));
+  const lacksOnlyTracks =
+    missingIds.length < meChannelIds.length &&
+    missingIds.every(id => id.startsWith('tracks.'));
   const bandCount = activeIds.filter(id => !meChannelIds.includes(id)).length;
   const canTurnBandDown = me.value === MAX_LEVEL && band.value > 0;
 
@@ -55,16 +58,19 @@ export default function BalanceFaders({claim: {meChannelIds}, bus, canAdjust}) {
           <Button
             icon={addIcon}
             onClick={() => requestMonitor('add', {channelIds: missingIds})}>
-            {t('monitor.addMe')}
+            {t(lacksOnlyTracks ? 'monitor.addMyTrack' : 'monitor.addMe')}
           </Button>
         )}
       </LevelFader>
       <LevelFader
         label={t('monitor.band')}
-        caption={t('monitor.channelCount', {count: bandCount})}
+        caption={t(
+          unknownCount > 0 ? 'monitor.knownCount' : 'monitor.channelCount',
+          {count: bandCount, unknownCount},
+        )}
         colour={BAND_COLOUR}
         control={band}>
-        {canAdjust && bandCount === 0 && !hasUnknownSends && (
+        {canAdjust && bandCount === 0 && unknownCount === 0 && (
           <Button icon={addIcon} onClick={() => copyMainMix(bus)}>
             {t('monitor.addBand')}
           </Button>

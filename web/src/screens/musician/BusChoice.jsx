@@ -4,16 +4,8 @@ import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import Icon from '../../components/Icon';
 import MenuSheet from '../../modals/MenuSheet';
-import {describeChannel} from '../../utils/channels';
-import {formatBuses, formatOutputs} from '../../utils/headphones';
+import {formatBusTitle, formatOutputs} from '../../utils/headphones';
 import styles from './BusChoice.module.css';
-
-function formatTitle(bus) {
-  const {name, isNamed} = describeChannel(`aux.${bus.id}`);
-  return isNamed
-    ? `${formatBuses(bus.buses)} · ${name}`
-    : formatBuses(bus.buses);
-}
 
 /** Shows the chosen bus with its output, and offers the others. */
 export default function BusChoice({bus, offeredBuses, onChange}) {
@@ -23,7 +15,7 @@ export default function BusChoice({bus, offeredBuses, onChange}) {
     <div role="group" aria-label={t('select.bus')} className={styles.choice}>
       <Icon svg={headphonesIcon} size={24} className={styles.icon} />
       <p className={styles.text}>
-        <strong className="truncate">{formatTitle(bus)}</strong>
+        <strong className="truncate">{formatBusTitle(bus.buses)}</strong>
         <span className={styles.output}>{formatOutputs(bus.outputs)}</span>
       </p>
       {offeredBuses.length > 1 && (
@@ -33,7 +25,7 @@ export default function BusChoice({bus, offeredBuses, onChange}) {
         <MenuSheet
           title={t('select.bus')}
           items={offeredBuses.map(offered => ({
-            label: formatTitle(offered),
+            label: formatBusTitle(offered.buses),
             detail: formatOutputs(offered.outputs),
             isSelected: offered === bus,
             onClick: () => onChange(offered.id),

@@ -68,10 +68,15 @@
 }
 
 .suggestion > * {
-  padding: 0 14px;
+  padding: 4px 14px;
   border-radius: 22px;
   background: var(--color-recess);
   pointer-events: auto;
+}
+
+.suggestion > * > span {
+  line-height: 1.15;
+  white-space: normal;
 }
 
 .label {

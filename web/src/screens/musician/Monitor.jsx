@@ -46,6 +46,7 @@ export default function Monitor({claim, bus}) {
         <BalanceFaders claim={claim} bus={bus} canAdjust={canAdjust} />
         <div className={styles.notice}>
           <MonitorNotice
+            claim={claim}
             bus={bus}
             canAdjust={canAdjust}
             screenHint={screenHint}

@@ -39,6 +39,7 @@ function RestoreNotice({canAdjust}) {
 
 /** The one thing that the musician most needs to know now, if any. */
 export default function MonitorNotice({
+  claim,
   bus,
   canAdjust,
   screenHint,
@@ -48,7 +49,9 @@ export default function MonitorNotice({
   const consoleState = useSessionStore(state => state.status.consoleState);
   const canRestore = useValue('monitor.canRestore');
   const isRamping = useValue('monitor.isRamping');
-  const hasActiveSends = useValue('monitor.activeChannelIds').length > 0;
+  const hasBand = useValue('monitor.activeChannelIds').some(
+    id => !claim.meChannelIds.includes(id),
+  );
   const hasUnknownSends = useValue('monitor.unknownChannelIds').length > 0;
 
   if (consoleState === 'syncing') {
@@ -67,7 +70,7 @@ export default function MonitorNotice({
   if (isRamping) {
     return <Notice icon={rampIcon}>{t('notices.ramping')}</Notice>;
   }
-  if (hasUnknownSends && !hasActiveSends) {
+  if (hasUnknownSends && !hasBand) {
     return (
       <Notice actions={<Button onClick={onOpenTrims}>{t('trims.add')}</Button>}>
         {t('notices.unknown')}

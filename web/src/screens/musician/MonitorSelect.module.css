@@ -23,6 +23,10 @@
   overflow-y: auto;
 }
 
+.name {
+  margin-bottom: 14px;
+}
+
 .name input {
   scroll-margin-top: 100px;
 }
