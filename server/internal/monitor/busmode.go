@@ -7,9 +7,10 @@ import (
 )
 
 // buildBusModeEdit returns writes as an edit whose level decreases reach the console before its switches.
+// Its class is above the musicians', so that their pending writes of those sends join its order.
 // It is not undoable, because an undo would raise the sends at once.
 func buildBusModeEdit(writes []console.Write) hub.Edit {
-	return hub.Edit{Writes: writes, Class: console.ClassBulk, OwnerID: "monitor.busMode", SkipsHistory: true}
+	return hub.Edit{Writes: writes, Class: console.ClassEngineer, OwnerID: "monitor.busMode", IsOrdered: true, SkipsHistory: true}
 }
 
 func (s *Service) handlePreFaderSet(_ *hub.Request, set hub.Set) (hub.Edit, error) {

@@ -26,7 +26,7 @@ func (s *Service) followChanges(changes []console.Change) {
 				s.writers[bus].cancelMoves()
 			}
 			s.markOverviewStale()
-		case parameter.Category == roland.CategoryRouting || slices.Contains([]string{"aux", "outputs", "options"}, parameter.Section()):
+		case isOverviewChange(change):
 			s.markOverviewStale()
 		}
 	}
@@ -35,6 +35,15 @@ func (s *Service) followChanges(changes []console.Change) {
 			s.followBus(bus)
 		}
 	}
+}
+
+// isOverviewChange leaves out the moves of a bus's fader, except those that may mute or unmute it.
+func isOverviewChange(change console.Change) bool {
+	parameter := change.Parameter
+	if parameter.Section() == "aux" && parameter.Kind == roland.KindLevel {
+		return min(change.Previous.Raw, change.Value.Raw) == roland.SilentLevel
+	}
+	return parameter.Category == roland.CategoryRouting || parameter.Section() == "outputs" || parameter.Path == soloMuteTypePath
 }
 
 // listAffectedBuses returns the buses that a send's level, switch or pan belongs to.

@@ -2,7 +2,6 @@ package monitor
 
 import (
 	"fmt"
-	"strings"
 
 	"longthrow/server/internal/hub"
 	"longthrow/server/internal/roland"
@@ -49,7 +48,7 @@ func (s *Service) publishIdentity(client *hub.Client, held *claim) {
 		return
 	}
 	buses := s.listClaimedBuses(held)
-	client.Name, client.Detail = held.MusicianName, "AUX "+strings.ReplaceAll(strings.Trim(fmt.Sprint(buses), "[]"), " ", "/")
+	client.Name, client.Detail = held.MusicianName, formatBuses(buses)
 	mixes := []mixView{}
 	for _, mix := range s.mixes {
 		if IsSameName(mix.Owner, held.MusicianName) {
@@ -57,6 +56,13 @@ func (s *Service) publishIdentity(client *hub.Client, held *claim) {
 		}
 	}
 	client.State.Publish("monitor.mixes", mixes)
+}
+
+func formatBuses(buses []int) string {
+	if len(buses) == 2 {
+		return fmt.Sprintf("AUX %d/%d", buses[0], buses[1])
+	}
+	return fmt.Sprintf("AUX %d", buses[0])
 }
 
 func (s *Service) publishBalance(state *hub.State, held *claim) {
@@ -95,4 +101,15 @@ func (s *Service) publishParameter(state *hub.State, parameter *roland.Parameter
 	} else {
 		state.Remove(parameter.Path)
 	}
+}
+
+// publishChannelList publishes the ids of the channels that isMatch accepts.
+func publishChannelList(state *hub.State, path string, channels []channel, isMatch func(channelID string) bool) {
+	channelIDs := []string{}
+	for _, source := range channels {
+		if isMatch(source.id) {
+			channelIDs = append(channelIDs, source.id)
+		}
+	}
+	state.Publish(path, channelIDs)
 }

@@ -6,7 +6,6 @@ import (
 	"slices"
 	"strings"
 
-	"longthrow/server/internal/hub"
 	"longthrow/server/internal/mixer"
 )
 
@@ -136,15 +135,4 @@ func (s *Service) listMusicianNames() []string {
 		addName(mix.Owner)
 	}
 	return names
-}
-
-// publishChannelList publishes the ids of the channels that isMatch accepts.
-func publishChannelList(state *hub.State, path string, channels []channel, isMatch func(channelID string) bool) {
-	channelIDs := []string{}
-	for _, source := range channels {
-		if isMatch(source.id) {
-			channelIDs = append(channelIDs, source.id)
-		}
-	}
-	state.Publish(path, channelIDs)
 }

@@ -107,7 +107,7 @@ export default function SetupSheet({onClose}) {
           capacity,
         )}
       </p>
-      <div aria-live="polite" tabIndex={0} className={styles.plan}>
+      <div aria-live="polite" className={styles.plan}>
         {plan?.error && <p className={styles.error}>{describeError(plan)}</p>}
         {plan?.mixes && <SetupPlan plan={plan} />}
       </div>

@@ -23,8 +23,7 @@
 
 /* The sheet keeps its height as the plan changes, so that the choices stay under the finger. */
 .plan {
-  height: 17rem;
-  overflow-y: auto;
+  min-height: 28rem;
 }
 
 .mix {
@@ -63,6 +62,10 @@
 }
 
 @media (min-width: 600px) {
+  .plan {
+    min-height: 17rem;
+  }
+
   .columns {
     grid-template-columns: repeat(2, minmax(0, 1fr));
   }
