@@ -13,10 +13,9 @@ import useChannel from '../../hooks/useChannel';
 import useMediaQuery, {NARROW_SCREEN} from '../../hooks/useMediaQuery';
 import useProfile from '../../hooks/useProfile';
 import useView from '../../hooks/useView';
-import {CONSOLE_SECTIONS} from '../../utils/channels';
 import {registerLocale} from '../../utils/i18n';
 import styles from './ChannelDetail.module.css';
-import {listSiblingIds, listTabIds} from './channelPages';
+import {getMeteredSection, listSiblingIds, listTabIds} from './channelPages';
 import ChannelStepper from './ChannelStepper';
 import DynamicsTab from './dynamics/DynamicsTab';
 import EqTab from './eq/EqTab';
@@ -52,11 +51,11 @@ function ExistingChannel({channelId, requestedTabId}) {
   const [, navigate] = useLocation();
   const profile = useProfile();
   const isNarrow = useMediaQuery(NARROW_SCREEN);
-  const {name, section} = useChannel(channelId);
-  useView(CONSOLE_SECTIONS.includes(section) ? section : 'inputs', [channelId]);
-
+  const {name} = useChannel(channelId);
   const tabIds = listTabIds(profile, channelId);
   const tabId = tabIds.includes(requestedTabId) ? requestedTabId : tabIds[0];
+  useView(getMeteredSection(channelId, tabId), [channelId]);
+
   const SelectedTab = TAB_COMPONENTS[tabId];
   const openPage = (id, tab) =>
     navigate(`/channel/${id}/${tab}`, {replace: true});

@@ -31,3 +31,12 @@ export function findAdjacentIds(profile, channelId) {
   const index = siblingIds.indexOf(channelId);
   return [siblingIds[index - 1], siblingIds[index + 1]];
 }
+
+/** Returns the section whose meters a tab needs, or ''. The master's come with any section. */
+export function getMeteredSection(channelId, tabId) {
+  const {section} = parseChannelId(channelId);
+  if (section === 'dcas' || !['channel', 'dynamics'].includes(tabId)) {
+    return '';
+  }
+  return section === 'master' ? 'inputs' : section;
+}

@@ -27,38 +27,41 @@ export default memo(function BandCard({channelId, band, isSelected, onSelect}) {
   return (
     <section
       aria-label={bandName}
-      className={classNames(styles.band, isSelected && styles.selected)}
       style={{'--band-colour': band.colour}}
       onPointerDown={() => onSelect?.(band.id)}
       onFocus={() => onSelect?.(band.id)}>
-      <div className={styles.bandHeader}>
-        <h2 className={classNames(styles.bandName, 'truncate')}>{bandName}</h2>
-        {band.id === 'filter' && (
-          <FilterTypeButton
-            path={`${path}.type`}
-            className={styles.filterType}
+      <div className={classNames(styles.band, isSelected && styles.selected)}>
+        <div className={styles.bandHeader}>
+          <h2 className={classNames(styles.bandName, 'truncate')}>
+            {bandName}
+          </h2>
+          {band.id === 'filter' && (
+            <FilterTypeButton
+              path={`${path}.type`}
+              className={styles.filterType}
+            />
+          )}
+          {band.type && (
+            <PathSwitch
+              path={`${path}.on`}
+              label={t('eq.switch', {name: bandName})}>
+              <span className={styles.bandType}>
+                {t(band.type === 'peak' ? 'eq.peak' : 'eq.shelf')}
+              </span>
+            </PathSwitch>
+          )}
+        </div>
+        {SLIDERS.map(({field, name, ...sliderProps}) => (
+          <ParameterSlider
+            key={field}
+            path={`${path}.${field}`}
+            label={t(`eq.${name}Label`, {name: bandName})}
+            caption={t(`eq.${name}`)}
+            colour={band.colour}
+            {...sliderProps}
           />
-        )}
-        {band.type && (
-          <PathSwitch
-            path={`${path}.on`}
-            label={t('eq.switch', {name: bandName})}>
-            <span className={styles.bandType}>
-              {t(band.type === 'peak' ? 'eq.peak' : 'eq.shelf')}
-            </span>
-          </PathSwitch>
-        )}
+        ))}
       </div>
-      {SLIDERS.map(({field, name, ...sliderProps}) => (
-        <ParameterSlider
-          key={field}
-          path={`${path}.${field}`}
-          label={t(`eq.${name}Label`, {name: bandName})}
-          caption={t(`eq.${name}`)}
-          colour={band.colour}
-          {...sliderProps}
-        />
-      ))}
     </section>
   );
 });

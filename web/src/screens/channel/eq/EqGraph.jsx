@@ -13,7 +13,7 @@ import EqPoint from './EqPoint';
 import useEq from './useEq';
 import {usePinchQ} from './useQInput';
 
-const POINT_COUNT = 200;
+const POINT_COUNT = 160;
 const GAIN_TICKS_DB = [-15, -10, -5, 0, 5, 10, 15];
 const FREQUENCY_TICKS_HZ = [10, 100, 1000, 10000]
   .flatMap(decade => listNumbers(9).map(factor => factor * decade))

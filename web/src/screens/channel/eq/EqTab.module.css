@@ -11,7 +11,10 @@
   gap: 8px;
 }
 
-/* The height of three sliders, so that the graph stays still when the band changes. */
+/*
+ * The height of three sliders, so that the graph stays still when the band changes.
+ * Containment confines the layout of a drag to this box only if it is not itself a grid item.
+ */
 .band {
   height: 258px;
   padding: 4px 12px 0;
@@ -19,6 +22,7 @@
   border: 2px solid transparent;
   border-radius: var(--radius);
   background: var(--color-surface);
+  will-change: transform;
 }
 
 .selected {
@@ -80,8 +84,11 @@
   }
 
   .bands > :first-child {
-    display: grid;
     grid-column: 1 / -1;
+  }
+
+  .bands > :first-child > .band {
+    display: grid;
     grid-template-columns: repeat(3, minmax(0, 1fr));
     align-items: center;
     height: 86px;
