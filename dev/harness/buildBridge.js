@@ -12,7 +12,7 @@ module.exports = function buildBridge() {
     return;
   }
   const options = {cwd: projectDirectory, stdio: 'inherit'};
-  execFileSync('npm', ['run', '--silent', 'build:web'], options);
+  execFileSync('npm', ['run', '--silent', 'build:web', '--', '--', '--logLevel', 'warn'], options);
   execFileSync(
     'go',
     [
@@ -25,6 +25,7 @@ module.exports = function buildBridge() {
       '../build/',
       './cmd/longthrow-server',
     ],
-    options,
+    // As in the phone's build, so that tests and benchmarks run the same code.
+    {...options, env: {...process.env, CGO_ENABLED: '0'}},
   );
 };

@@ -588,6 +588,7 @@ components:
     MeterEvent: {$ref: './events/core.yaml#/components/schemas/MeterEvent'}
     ErrorEvent: {$ref: './events/core.yaml#/components/schemas/ErrorEvent'}
     ConsoleProfile: {$ref: './events/core.yaml#/components/schemas/ConsoleProfile'}
+    HistoryEvent: {$ref: './events/mixer.yaml#/components/schemas/HistoryEvent'}
     MixerEvent: {$ref: './events/mixer.yaml#/components/schemas/MixerEvent'}
     EffectEvent: {$ref: './events/effect.yaml#/components/schemas/EffectEvent'}
     MonitorEvent: {$ref: './events/monitor.yaml#/components/schemas/MonitorEvent'}

@@ -22,9 +22,9 @@ const (
 	// version equals the version in package.json, which the app compares it with.
 	version = "0.1.0"
 
-	// garbageCollectionPercent halves the default heap growth. The live heap is
+	// garbageCollectionPercent keeps the heap close to its live size. That is
 	// a few megabytes, so the extra collections are cheap.
-	garbageCollectionPercent = 50
+	garbageCollectionPercent = 25
 )
 
 // The app chooses its message by these.

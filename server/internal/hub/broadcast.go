@@ -2,40 +2,64 @@ package hub
 
 import (
 	"encoding/json"
+	"iter"
 	"maps"
 	"slices"
 	"strconv"
 )
 
-// patch is the payload of a `state` event under construction.
-type patch struct {
-	// members holds the `"path":value` pairs, each followed by a comma.
-	members []byte
-	removed []string
-}
+const (
+	patchEnvelopeSize = 64
+	memberSyntaxSize  = len(`"":,`)
+)
 
-func (p *patch) add(state *State, path string) {
-	value, exists := state.values[path]
-	if !exists {
-		p.removed = append(p.removed, path)
-		return
+// members yields paths with their encoded values; "" stands for a removed path.
+type members = iter.Seq2[string, string]
+
+// listMembers yields those of paths that role may see.
+func (s *State) listMembers(paths iter.Seq[string], role Role) members {
+	return func(yield func(path, value string) bool) {
+		for path := range paths {
+			if s.isVisible(path, role) && !yield(path, s.values[path]) {
+				return
+			}
+		}
 	}
-	// The server builds every path from ASCII words and numbers, whose Go and JSON quoting agree.
-	p.members = append(strconv.AppendQuote(p.members, path), ':')
-	p.members = append(append(p.members, value...), ',')
 }
 
-func (p *patch) isEmpty() bool {
-	return len(p.members) == 0 && len(p.removed) == 0
-}
-
-func (p *patch) encode(isSnapshot bool, origin string) json.RawMessage {
-	payload := make([]byte, 0, len(p.members)+64)
+// encodePatch returns the payload of a `state` event, or nil if it would be empty.
+// It measures first, because growing a buffer to a snapshot's size makes megabytes of garbage.
+func encodePatch(isSnapshot bool, origin string, sources ...members) json.RawMessage {
+	size := 0
+	for _, source := range sources {
+		for path, value := range source {
+			size += len(path) + len(value) + memberSyntaxSize
+		}
+	}
+	if size == 0 {
+		return nil
+	}
+	payload := make([]byte, 0, size+patchEnvelopeSize)
 	payload = strconv.AppendBool(append(payload, `{"isSnapshot":`...), isSnapshot)
-	payload = append(append(payload, `,"values":{`...), p.members[:max(0, len(p.members)-1)]...)
+	payload = append(payload, `,"values":{`...)
+	var removed []string
+	separator := `"`
+	for _, source := range sources {
+		for path, value := range source {
+			if value == "" {
+				removed = append(removed, path)
+				continue
+			}
+			// The server builds every path from ASCII words and numbers, which need no escapes.
+			for _, part := range [...]string{separator, path, `":`, value} {
+				payload = append(payload, part...)
+			}
+			separator = `,"`
+		}
+	}
 	payload = append(payload, '}')
-	if len(p.removed) > 0 {
-		payload = append(append(payload, `,"removed":`...), encodeJSON(p.removed)...)
+	if len(removed) > 0 {
+		payload = append(append(payload, `,"removed":`...), encodeJSON(removed)...)
 	}
 	if origin != "" {
 		payload = strconv.AppendQuote(append(payload, `,"from":`...), origin)
@@ -43,48 +67,30 @@ func (p *patch) encode(isSnapshot bool, origin string) json.RawMessage {
 	return append(payload, '}')
 }
 
-func (h *Hub) buildPatch(paths []string, role Role) *patch {
-	built := &patch{}
-	for _, path := range paths {
-		if h.State.isVisible(path, role) {
-			built.add(h.State, path)
-		}
-	}
-	return built
-}
-
 // broadcastPatches encodes the shared changes once for each role.
 func (h *Hub) broadcastPatches() {
 	paths, origin := h.State.takeChangedPaths(), h.State.origin
 	h.State.origin = ""
-	payloads := map[Role]json.RawMessage{}
+	payloadsByRole := map[Role]json.RawMessage{}
 	for _, client := range h.clients {
 		privatePaths := client.State.takeChangedPaths()
+		if client.Role == "" || !client.needsSnapshot && len(paths)+len(privatePaths) == 0 {
+			continue
+		}
+		shared := h.State.listMembers(slices.Values(paths), client.Role)
+		payload, isEncoded := payloadsByRole[client.Role]
 		switch {
-		case client.Role == "":
 		case client.needsSnapshot:
 			client.needsSnapshot = false
-			snapshot := h.buildPatch(slices.Collect(maps.Keys(h.State.values)), client.Role)
-			for path := range client.State.values {
-				snapshot.add(client.State, path)
-			}
-			client.connection.Send("state", snapshot.encode(true, ""))
+			payload = encodePatch(true, "", h.State.listMembers(maps.Keys(h.State.values), client.Role), maps.All(client.State.values))
 		case len(privatePaths) > 0:
-			own := h.buildPatch(paths, client.Role)
-			for _, path := range privatePaths {
-				own.add(client.State, path)
-			}
-			client.connection.Send("state", own.encode(false, origin))
-		case len(paths) > 0:
-			if _, isBuilt := payloads[client.Role]; !isBuilt {
-				payloads[client.Role] = nil
-				if shared := h.buildPatch(paths, client.Role); !shared.isEmpty() {
-					payloads[client.Role] = shared.encode(false, origin)
-				}
-			}
-			if payload := payloads[client.Role]; payload != nil {
-				client.connection.Send("state", payload)
-			}
+			payload = encodePatch(false, origin, shared, client.State.listMembers(slices.Values(privatePaths), Anyone))
+		case !isEncoded:
+			payload = encodePatch(false, origin, shared)
+			payloadsByRole[client.Role] = payload
+		}
+		if payload != nil {
+			client.connection.Send("state", payload)
 		}
 	}
 }

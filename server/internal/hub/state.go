@@ -51,7 +51,7 @@ func (s *State) ShareWithMusicians(isShared func(path string) bool) {
 }
 
 func (s *State) isVisible(path string, role Role) bool {
-	if role == Engineer {
+	if role != Musician {
 		return true
 	}
 	for _, isShared := range s.musicianFilters {
