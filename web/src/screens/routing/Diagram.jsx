@@ -65,17 +65,6 @@ export default function Diagram({graph, selectedId, offers, onPress}) {
     return trace && (trace.nodeIds.has(nodeId) ? 'onPath' : 'offPath');
   }
 
-  function getLabel(nodeId) {
-    const {name} = graph.nodes[nodeId];
-    if (offers.has(nodeId)) {
-      const destination = graph.nodes[selectedId].name;
-      return t('diagram.offer', {name, destination});
-    }
-    return getEmphasis(nodeId) === 'onPath'
-      ? t('diagram.onPath', {name})
-      : name;
-  }
-
   return (
     <div ref={scrollerRef} className={styles.scroller}>
       <div
@@ -113,9 +102,10 @@ export default function Diagram({graph, selectedId, offers, onPress}) {
                 nodeId={nodeId}
                 node={graph.nodes[nodeId]}
                 box={layout.boxes[nodeId]}
-                label={getLabel(nodeId)}
                 emphasis={getEmphasis(nodeId)}
-                isOffered={offers.has(nodeId)}
+                offeredTo={
+                  offers.has(nodeId) ? graph.nodes[selectedId].name : undefined
+                }
                 isTabStop={nodeId === tabStopId}
               />
             ))}

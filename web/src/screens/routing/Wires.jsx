@@ -14,6 +14,36 @@ function getColourNodeId({sourceId, destinationId, kind}) {
     : sourceId;
 }
 
+function renderWire(layout, edge, colour) {
+  return (
+    <path
+      key={`${edge.path} ${edge.sourceId}`}
+      d={formatWire(layout, edge)}
+      stroke={colour}
+      className={classNames(styles.wire, styles[edge.kind])}
+    />
+  );
+}
+
+const PatchWires = memo(({graph, layout}) =>
+  graph.edges
+    .filter(edge => !isIntoBus(edge))
+    .map(edge =>
+      renderWire(layout, edge, graph.nodes[getColourNodeId(edge)].colour),
+    ),
+);
+
+/** The `edges` of one `kind` as a single element, since there can be hundreds. */
+const MergedWires = memo(({layout, edges, kind}) => (
+  <path
+    d={edges
+      .filter(edge => edge.kind === kind)
+      .map(edge => formatWire(layout, edge))
+      .join('')}
+    className={classNames(styles.wire, styles[kind])}
+  />
+));
+
 /**
  * Draws the edges, and those of `trace` on top. Wires into buses are many, so they are
  * weak unless they touch `selectedId`, and AUX sends show only in a trace.
@@ -23,17 +53,7 @@ function Wires({graph, layout, trace, selectedId}) {
   const isProminent = edge =>
     !isIntoBus(edge) ||
     [edge.sourceId, edge.destinationId].includes(selectedId);
-
-  const renderWires = (edges, markerEnd) =>
-    edges.map(edge => (
-      <path
-        key={`${edge.path} ${edge.sourceId}`}
-        d={formatWire(layout, edge)}
-        stroke={graph.nodes[getColourNodeId(edge)].colour}
-        markerEnd={markerEnd}
-        className={classNames(styles.wire, styles[edge.kind])}
-      />
-    ));
+  const weakEdges = tracedEdges.filter(edge => !isProminent(edge));
 
   return (
     <svg
@@ -52,16 +72,17 @@ function Wires({graph, layout, trace, selectedId}) {
         <path d="M0,0L7,3.5L0,7Z" className={styles.arrow} />
       </marker>
       <g className={styles.faint}>
-        {renderWires(graph.edges.filter(edge => edge.kind === 'mix'))}
+        <MergedWires layout={layout} edges={graph.edges} kind="mix" />
       </g>
       <g className={trace ? styles.faint : styles.strong}>
-        {renderWires(graph.edges.filter(edge => !isIntoBus(edge)))}
+        <PatchWires graph={graph} layout={layout} />
       </g>
       <g className={classNames(styles.traced, styles.weak)}>
-        {renderWires(tracedEdges.filter(edge => !isProminent(edge)))}
+        <MergedWires layout={layout} edges={weakEdges} kind="mix" />
+        <MergedWires layout={layout} edges={weakEdges} kind="send" />
       </g>
-      <g className={styles.traced}>
-        {renderWires(tracedEdges.filter(isProminent), `url(#${ARROW_ID})`)}
+      <g className={styles.traced} markerEnd={`url(#${ARROW_ID})`}>
+        {tracedEdges.filter(isProminent).map(edge => renderWire(layout, edge))}
       </g>
     </svg>
   );

@@ -27,6 +27,19 @@ function listObservedPaths(profile) {
   ];
 }
 
+/** Calls `listener` when `path` changes; for a send, only when it leaves or reaches silence. */
+function observePath(path, listener) {
+  const readValue = () =>
+    path.includes('.sends.') ? getValue(path) > 0 : getValue(path);
+  let value = readValue();
+  return subscribeToPath(path, () => {
+    if (readValue() !== value) {
+      value = readValue();
+      listener();
+    }
+  });
+}
+
 function buildGraph(profile) {
   const outputMode = getOutputMode();
   const columns = listColumns(profile, getValue('fxCount'), outputMode);
@@ -68,7 +81,7 @@ export default function useRoutingGraph(profile) {
       frameId ??= requestAnimationFrame(updateGraph);
     }
     const unsubscribers = listObservedPaths(profile).map(path =>
-      subscribeToPath(path, scheduleUpdate),
+      observePath(path, scheduleUpdate),
     );
     updateGraph();
     return () => {
