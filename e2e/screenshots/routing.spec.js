@@ -90,3 +90,34 @@ for (const model of ['vs-2400cd', 'vs-1680']) {
     });
   });
 }
+
+test('Routing in surround, with a digital input', async ({page, simulator}) => {
+  simulator.panel.setValue('surround', 1, 'surround_mix_switch', 1);
+  simulator.panel.setValue('project_settings', 1, 'r_bus2_coaxial_select', 1);
+  await page.goto('/routing');
+  // The console reports neither setting, so the bridge finds them in its rotation.
+  const timeout = 30000;
+  await expect(getNode(page, 'outputs.auxA')).toHaveText('Multi 3/4Surround', {
+    timeout,
+  });
+  await expect(getNode(page, 'rbus2.3')).toHaveText('Coaxial', {timeout});
+  await captureAccessibleState(page, 'routing-surround');
+});
+
+test('Routing profile with a skipped patch', async ({page, simulator}) => {
+  simulator.panel.setValue('input', 1, 'fx1_insert_switch', 2);
+  await page.goto('/routing/profiles');
+  await saveProfile(page, 'Tracking the band');
+  simulator.panel.setValue('input', 1, 'fx1_insert_switch', 0);
+  simulator.panel.setValue('input', 1, 'link', 1);
+  for (let number = 1; number <= 24; number++) {
+    simulator.panel.setValue('input', number, 'dir1_select_switch', 1);
+  }
+  await getButton(page, 'Load Tracking the band').click();
+  await expect(page.getByRole('list', {name: '24 changes'})).toBeVisible();
+  await captureAccessibleState(page, 'routing-load-skipped');
+
+  await getButton(page, 'Load').click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureState(page, 'routing-loading', [page.viewportSize()]);
+});
