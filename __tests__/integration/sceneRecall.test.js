@@ -6,6 +6,7 @@ const mixerChart = require('../../dev/simulator/data/vs2480Mixer.json');
 const SEED = Number(process.env.LONGTHROW_TEST_SEED ?? 2480);
 const TEST_TIMEOUT_MS = 180000;
 const RECALL_TIMEOUT_MS = 90000;
+const MAX_AUTO_GAIN_LEVEL = 60;
 const SECTIONS = ['input', 'track', 'fx_return', 'master', 'effect'];
 const STRIPS = [
   ['input', 1],
@@ -25,9 +26,8 @@ const SCOPE_PATTERNS = {
   dynamics: /^dynamics_(?!\w+_keyin)/,
   sends: /^aux\w+_(send_\w+|position|link\w*)$/,
 };
-/** With these at random, the console would itself move other parameters or refuse a value. */
-const UNSCRAMBLED_NAME =
-  /^(link|fader_link|group|dynamics_type|dynamics_cmp_auto_gain)$/;
+/** With these at random, the console would itself change other channels. */
+const UNSCRAMBLED_NAME = /^(link|fader_link|group|dynamics_type)$/;
 
 let bridge;
 let client;
@@ -43,6 +43,19 @@ function pickInteger(min, max, seed) {
   return fc.sample(fc.noBias(fc.integer({min, max})), {seed, numRuns: 1})[0];
 }
 
+/** No console holds a higher gain while auto gain is on. */
+function limitCompressorGain(section, number) {
+  const {simulator} = bridge;
+  const autoGain = [section, number, 'dynamics_cmp_auto_gain'];
+  const gain = [section, number, 'dynamics_cmp_level'];
+  if (simulator.hasParameter(...autoGain) && simulator.getValue(...autoGain)) {
+    simulator.setValue(
+      ...gain,
+      Math.min(simulator.getValue(...gain), MAX_AUTO_GAIN_LEVEL),
+    );
+  }
+}
+
 function scrambleStrips(seed) {
   for (const [section, number] of STRIPS) {
     const {parameters} = mixerChart.find(entry => entry.section === section);
@@ -52,6 +65,7 @@ function scrambleStrips(seed) {
         bridge.simulator.setValue(section, number, name, value);
       }
     }
+    limitCompressorGain(section, number);
   }
 }
 

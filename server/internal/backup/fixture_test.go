@@ -34,6 +34,7 @@ func run(t *testing.T, test func(t *testing.T, f *fixture)) {
 // createGig stores the project "Gig" with the scene "Verse" and a named channel.
 func (f *fixture) createGig() {
 	f.Engineer.Set("inputs.1.name", "Bjørn 鼓")
+	f.Engineer.Set("inputs.1.dcaIds", []int{1, 2})
 	f.Engineer.Set("inputs.1.faderDb", -12.3)
 	f.CreateProject("Gig")
 	f.StoreScene("Verse")

@@ -141,6 +141,7 @@ func TestResavedFileRestoresTheSame(t *testing.T) {
 		expected := f.exportContent()
 		for name, variant := range variants {
 			f.restore(variant)
+			f.Settle()
 
 			assert.Equal(t, expected, f.exportContent(), name)
 		}

@@ -2,7 +2,6 @@ package project
 
 import (
 	"context"
-	"reflect"
 	"slices"
 	"time"
 
@@ -12,6 +11,7 @@ import (
 )
 
 const (
+	saveFailedPath = "project.hasSaveFailed"
 	saveDelay      = time.Second
 	saveRetryDelay = 5 * time.Second
 )
@@ -65,7 +65,7 @@ func (s *Service) saveOpenProject(done func(error)) {
 }
 
 func (s *Service) finishSave(record *Project, err error) {
-	s.hub.State.Publish("project.hasSaveFailed", err != nil)
+	s.hub.State.Publish(saveFailedPath, err != nil)
 	if err != nil {
 		s.hub.ReportProblem(hub.CodeStorageFailed, err.Error())
 		s.saveTimer.Reset(saveRetryDelay)
@@ -103,5 +103,5 @@ func hasSameContent(first, second *Project) bool {
 			return false
 		}
 	}
-	return first.SongKey == second.SongKey && slices.Equal(first.Markers, second.Markers) && reflect.DeepEqual(first.Layout, second.Layout)
+	return first.SongKey == second.SongKey && slices.Equal(first.Markers, second.Markers) && snapshot.HasSameValues(first.Layout, second.Layout)
 }

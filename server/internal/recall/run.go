@@ -1,7 +1,6 @@
 package recall
 
 import (
-	"bytes"
 	"encoding/json"
 
 	"longthrow/server/internal/hub"
@@ -87,7 +86,7 @@ func (r *run) isUndoable(parameter *roland.Parameter, current roland.Value) bool
 
 func (r *run) isValueUndoable(path string, current json.RawMessage) bool {
 	stored, wasStored := r.storedValues[path]
-	return wasStored && bytes.Equal(stored, current)
+	return wasStored && snapshot.IsSameValue(stored, current)
 }
 
 // isEffectUndoable takes a nil current algorithm for one that the run is still changing.

@@ -1,7 +1,6 @@
 package recall
 
 import (
-	"bytes"
 	"encoding/json"
 	"maps"
 	"slices"
@@ -24,7 +23,7 @@ func (p *planner) addValues(model *roland.Model, stored map[string]json.RawMessa
 		scope, controlPath := snapshot.GetScope(category), mixer.GetControlPath(path)
 		control := p.profile.FindParameter(controlPath)
 		switch {
-		case !p.options.Includes(scope) || bytes.Equal(p.hub.Values.GetJSON(path), stored[path]):
+		case !p.options.Includes(scope) || snapshot.IsSameValue(p.hub.Values.GetJSON(path), stored[path]):
 		case controlPath == path:
 			p.addGroupValue(path, channelID, scope, stored[path])
 		case control == nil || path == mixer.GetMutedLevelPath(control) || !hasSameMeaning(model, p.profile.Model, control):
@@ -50,7 +49,7 @@ func (p *planner) addGroupValue(path, groupID string, scope snapshot.Scope, valu
 // addValue plans the stored value and returns true, unless it is the current one or an undo must leave it.
 func (p *planner) addValue(path string, value json.RawMessage) bool {
 	current := p.hub.Values.GetJSON(path)
-	if bytes.Equal(current, value) || p.undone != nil && !p.undone.isValueUndoable(path, current) {
+	if snapshot.IsSameValue(current, value) || p.undone != nil && !p.undone.isValueUndoable(path, current) {
 		return false
 	}
 	p.values[path] = value

@@ -1,11 +1,8 @@
 package snapshot
 
 import (
-	"encoding/json"
-
 	"longthrow/server/internal/console"
 	"longthrow/server/internal/hub"
-	"longthrow/server/internal/mixer"
 	"longthrow/server/internal/roland"
 )
 
@@ -39,23 +36,6 @@ func CaptureBefore(h *hub.Hub, kind Kind, changes []console.Change) Snapshot {
 		captured.Values = CaptureValues(h, IsSoundValue)
 	}
 	return captured
-}
-
-// CaptureValues returns the stored values whose path isIncluded accepts.
-func CaptureValues(h *hub.Hub, isIncluded func(path string) bool) map[string]json.RawMessage {
-	values := map[string]json.RawMessage{}
-	for _, path := range h.Values.ListPaths("") {
-		if isIncluded(path) {
-			values[path] = h.Values.GetJSON(path)
-		}
-	}
-	return values
-}
-
-// IsSoundValue reports whether the stored value at path shapes the sound, and so belongs in a snapshot.
-func IsSoundValue(path string) bool {
-	category, _, isMixValue := mixer.ClassifyValue(path)
-	return isMixValue && category != ""
 }
 
 // valueSource reads the link, with some changes taken back.

@@ -70,7 +70,7 @@ func (s Snapshot) IsEmpty() bool {
 
 // Equals reports whether both snapshots hold the same values.
 func (s Snapshot) Equals(other Snapshot) bool {
-	return s.ModelID == other.ModelID && isSameMap(s.Channels, other.Channels) && isSameMap(s.Effects, other.Effects) && isSameMap(s.Values, other.Values)
+	return s.ModelID == other.ModelID && isSameMap(s.Channels, other.Channels) && isSameMap(s.Effects, other.Effects) && HasSameValues(s.Values, other.Values)
 }
 
 // IsWithin reports whether other has every value of s, so that nothing is lost when other replaces it.

@@ -33,8 +33,8 @@ func (s Snapshot) Validate(kind Kind) error {
 		}
 	}
 	for path, value := range s.Values {
-		if !IsSoundValue(path) {
-			return fmt.Errorf("a mix has no value %.80q", path)
+		if !IsSoundValue(path) || string(value) == "null" {
+			return fmt.Errorf("a mix cannot hold %.80s at %.80q", value, path)
 		}
 		if err := mixer.ValidateValue(path, value); err != nil {
 			return err
