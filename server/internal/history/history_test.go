@@ -8,6 +8,8 @@ import (
 	"longthrow/server/internal/bridge/bridgetest"
 	"longthrow/server/internal/console/consoletest"
 	"longthrow/server/internal/hub"
+	"longthrow/server/internal/midi"
+	"longthrow/server/internal/recorder/recordertest"
 )
 
 const (
@@ -195,6 +197,18 @@ func TestEffectParameterOfAnEarlierAlgorithmIsNotReverted(t *testing.T) {
 		f.Console.MovePanel("effects.1.algorithm", f.Console.GetRaw("effects.1.algorithm")+1)
 		f.Settle()
 		assert.Equal(t, false, f.engineer.Get("history.canUndo"))
+	})
+}
+
+func TestRoutingIsNotUndoneDuringATake(t *testing.T) {
+	runBridge(t, func(t *testing.T, f *fixture) {
+		defer recordertest.Attach(f.Console).Execute(midi.MMCStop)
+		f.engineer.Set("inputs.1.recordTrack", "tracks.3")
+		f.engineer.Set("tracks.3.status", "record")
+		f.engineer.Call("transport", bridgetest.Payload{"action": "record"})
+		f.Settle()
+		assert.Equal(t, "recording_in_progress", f.engineer.Request("history", undo)["error"])
+		assert.Equal(t, "tracks.3", f.Console.GetView("inputs.1.recordTrack"))
 	})
 }
 
