@@ -29,7 +29,7 @@ export default function LocatorsSheet({onClose}) {
               .filter(number => number % BANK_SIZE === 1)
               .map(id => ({id, label: getLabel(id)}))}
             selectedId={firstNumber}
-            className={styles.tabs}
+            className={styles.banks}
             onSelect={setFirstNumber}
           />
         )}

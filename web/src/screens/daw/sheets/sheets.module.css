@@ -29,6 +29,12 @@
   background: var(--color-recess);
 }
 
+.banks[role='tablist'] {
+  display: grid;
+  grid-template-columns: repeat(5, 1fr);
+  background: var(--color-recess);
+}
+
 .armedTrack {
   display: flex;
   align-items: center;
@@ -56,6 +62,10 @@
   grid-template-columns: minmax(0, 1fr) auto;
   gap: 8px;
   align-items: start;
+}
+
+.timeField + .timeField {
+  margin-top: 12px;
 }
 
 .timeField > button {

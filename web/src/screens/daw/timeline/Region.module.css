@@ -84,18 +84,8 @@
 }
 
 .move {
-  display: flex;
-  align-items: center;
-  justify-content: center;
   width: 100%;
-  overflow: hidden;
-  font-size: 0.75rem;
-  font-weight: 700;
   cursor: grab;
-}
-
-.move > span {
-  margin: 0 14px;
 }
 
 /* Most of an end's target lies outside the region, so that a short region can still be moved. */

@@ -11,7 +11,7 @@ const KEY_STEP_SECONDS = 1;
 const FINE_KEY_STEP_SECONDS = 0.1;
 
 /** Drags the `part` of a region (see `moveRange`), which is written on release. It snaps to markers. */
-export default function RegionHandle({region, part, markers, children}) {
+export default function RegionHandle({region, part, markers}) {
   const {t} = useTranslation('daw');
   const {range, isDisabled} = region;
   const seconds = part === 'end' ? range.endSeconds : range.startSeconds;
@@ -69,8 +69,7 @@ export default function RegionHandle({region, part, markers, children}) {
       aria-disabled={isDisabled}
       className={styles[part]}
       onPointerDown={handlePointerDown}
-      onKeyDown={handleKeyDown}>
-      {children}
-    </div>
+      onKeyDown={handleKeyDown}
+    />
   );
 }

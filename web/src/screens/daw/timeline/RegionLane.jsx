@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import classNames from '../../../utils/classNames';
 import styles from './Region.module.css';
 import RegionHandle from './RegionHandle';
@@ -6,7 +5,6 @@ import Span from './Span';
 
 /** The lane in which a region is dragged, by either end or as a whole. */
 export default function RegionLane({region, markers}) {
-  const {t} = useTranslation('daw');
   const handleProps = {region, markers};
   return (
     <div className={styles.lane}>
@@ -18,9 +16,7 @@ export default function RegionLane({region, markers}) {
             styles[region.id],
             region.isOn && styles.on,
           )}>
-          <RegionHandle {...handleProps} part="move">
-            <span className="truncate">{t(`regions.${region.id}`)}</span>
-          </RegionHandle>
+          <RegionHandle {...handleProps} part="move" />
           <RegionHandle {...handleProps} part="start" />
           <RegionHandle {...handleProps} part="end" />
         </Span>

@@ -22,7 +22,7 @@ import {storeView} from './viewStore';
 import ZoomButtons from './ZoomButtons';
 
 const REGION_ROW = '44px ';
-const TRACK_ROW = 'minmax(48px, 1fr) ';
+const TRACK_ROW = 'minmax(46px, 1fr) ';
 
 /** The ruler over the lanes of the regions and of `trackIds`. A phone has a region's lane only while it is on. */
 export default function Timeline({trackIds, markers, onOpenOptions}) {
@@ -99,6 +99,7 @@ export default function Timeline({trackIds, markers, onOpenOptions}) {
                 punchRange={punch.isOn && punch.range}
               />
             ))}
+            {trackIds.length === 0 && <div className={styles.lane} />}
             {loop.isOn && loop.range && (
               <Span range={loop.range} className={styles.loopWash} />
             )}

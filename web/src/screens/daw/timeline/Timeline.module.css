@@ -4,7 +4,7 @@
   display: flex;
   flex-direction: column;
   min-height: 0;
-  padding: 4px 14px 14px;
+  padding: 4px 14px 10px;
   border-radius: var(--radius);
   background: var(--color-surface);
 }

@@ -14,14 +14,17 @@ const PATHS = [
 ];
 
 function TimeCode() {
-  return <Digits>{useValue('transport.timeCode')}</Digits>;
+  return (
+    <Digits className={styles.digits}>{useValue('transport.timeCode')}</Digits>
+  );
 }
 
-function ArmedSummary() {
+/** Names the armed tracks; without any it shows `hint`, or says so. */
+function ArmedSummary({hint}) {
   const {t} = useTranslation('daw');
   const {tracks, isComplete} = useArmedTracks();
   if (tracks.length === 0) {
-    return t(isComplete ? 'display.noneArmed' : 'display.armedUnknown');
+    return hint || t(isComplete ? 'display.noneArmed' : 'display.armedUnknown');
   }
   const names = tracks.map(({name, vTrack}) =>
     vTrack ? `${name} ${t('track.vTrack', {number: vTrack})}` : name,
@@ -61,11 +64,13 @@ export default function TimeDisplay({canMove, onGoTo}) {
         </span>
       </button>
       <p className={classNames(styles.summary, 'truncate')}>
-        {isPositionKnown || state !== 'stopped' ? (
-          <ArmedSummary />
-        ) : (
-          t('display.positionUnknown')
-        )}
+        <ArmedSummary
+          hint={
+            !isPositionKnown &&
+            state === 'stopped' &&
+            t('display.positionUnknown')
+          }
+        />
       </p>
     </div>
   );

@@ -30,6 +30,11 @@
   white-space: nowrap;
 }
 
+/* At this size the zeros would touch in the usual digit cells. */
+.digits > span {
+  width: 0.64em;
+}
+
 .timeCode:active:not(:disabled) {
   opacity: 0.7;
 }
@@ -136,7 +141,7 @@
   }
 
   .timeCode {
-    font-size: 31px;
+    font-size: 30px;
   }
 
   .buttons {
