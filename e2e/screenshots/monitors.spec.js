@@ -33,6 +33,9 @@ test('Musician', async ({bridge, openMusician}) => {
   await captureAccessibleState(page, 'musician-first');
 
   await getButton(page, 'Got it').click();
+  await getButton(page, 'Add my track').click();
+  await expect(page.getByText('Fading in')).toBeVisible();
+  await expect(page.getByText('Fading in')).toBeHidden();
   await dragSlider(getSlider(page, 'Band'), {y: 140});
   for (const name of ['Rehearsal', 'Loud', 'Ballad']) {
     await saveMix(page, name);

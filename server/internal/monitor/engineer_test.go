@@ -119,3 +119,14 @@ func TestMusiciansTakeTurnsOnTheLink(t *testing.T) {
 		assert.Contains(t, h.Console.ListWrittenPaths()[:3], "inputs.1.sends.6")
 	})
 }
+
+func TestSoloWarningIsActiveOnlyForAChannelsSolo(t *testing.T) {
+	runBridge(t, nil, func(t *testing.T, h *harness) {
+		claimBus(h, "Singer", 5)
+		engineer := joinEngineer(h)
+		engineer.Set("aux.5.solo", true)
+		assert.Equal(t, "possible", engineer.Get("monitors.soloWarning"))
+		engineer.Set("inputs.1.solo", true)
+		assert.Equal(t, "active", engineer.Get("monitors.soloWarning"))
+	})
+}

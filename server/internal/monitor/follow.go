@@ -43,7 +43,8 @@ func isOverviewChange(change console.Change) bool {
 	if parameter.Section() == "aux" && parameter.Kind == roland.KindLevel {
 		return min(change.Previous.Raw, change.Value.Raw) == roland.SilentLevel
 	}
-	return parameter.Category == roland.CategoryRouting || parameter.Section() == "outputs" || parameter.Path == soloMuteTypePath
+	return parameter.Category == roland.CategoryRouting || parameter.Category == roland.CategorySolo ||
+		parameter.Section() == "outputs" || parameter.Path == soloMuteTypePath
 }
 
 // listAffectedBuses returns the buses that a send's level, switch or pan belongs to.

@@ -102,7 +102,7 @@ func (s *Service) publishOverview() {
 	state.Publish("monitors.takeovers", takeovers)
 	state.Publish("monitors.musicianNames", s.listMusicianNames())
 	state.Publish("monitors.isMuted", s.areAllMuted())
-	state.Publish("monitors.isSilencedBySolo", len(s.claims) > 0 && s.doesSoloReachBuses())
+	state.Publish("monitors.soloWarning", s.getSoloWarning())
 	state.Publish("monitors.capacity", map[string]int{"mono": len(s.listAvailableMixes(false)), "stereo": len(s.listAvailableMixes(true))})
 }
 

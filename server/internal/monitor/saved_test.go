@@ -142,3 +142,13 @@ func TestOverwrittenMixIsRestoredOnlyOnRequest(t *testing.T) {
 		})
 	}
 }
+
+func TestFirstProjectKeepsTheMixesSavedBeforeIt(t *testing.T) {
+	runBridge(t, nil, func(t *testing.T, h *harness) {
+		singer := claimBus(h, "Singer", 5)
+		callAction(singer, "save", payload{"name": "Verse"})
+		joinEngineer(h).Call("project", payload{"action": "create", "name": "Gig"})
+		h.Settle()
+		assert.Len(t, singer.Get("monitor.mixes"), 1)
+	})
+}

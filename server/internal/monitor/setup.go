@@ -8,8 +8,6 @@ import (
 	"longthrow/server/internal/hub"
 )
 
-const soloMuteTypePath = "options.soloMuteType"
-
 // headphoneOutputIDs lists the analog jacks in the order of use. Phones 1 is last, because it is usually the engineer's.
 var headphoneOutputIDs = []string{"auxA", "auxB", "phones2", "phones1"}
 
@@ -168,9 +166,4 @@ func (s *Service) equalizeSides(buses []int) error {
 	err := s.writers[buses[0]].apply(change)
 	s.followBus(buses[0])
 	return err
-}
-
-// doesSoloReachBuses reports whether the engineer's solos and mutes also silence the AUX sends.
-func (s *Service) doesSoloReachBuses() bool {
-	return s.link.GetText(soloMuteTypePath) == "allBuses"
 }

@@ -7,12 +7,9 @@ import {Link} from 'wouter';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import Meter from '../../components/Meter';
-import Slider from '../../components/Slider';
 import useChannel from '../../hooks/useChannel';
-import useLevelControl from '../../hooks/useLevelControl';
 import {useCapability} from '../../hooks/useProfile';
 import classNames from '../../utils/classNames';
-import {formatDb} from '../../utils/format';
 import {
   formatBuses,
   formatBusTitle,
@@ -20,6 +17,7 @@ import {
   requestMonitor,
 } from '../../utils/headphones';
 import styles from './BusCard.module.css';
+import BusLevel from './BusLevel';
 import BusListener from './BusListener';
 import BusMenuButton from './BusMenuButton';
 import QrSheet from './QrSheet';
@@ -29,7 +27,6 @@ import SendPosition from './SendPosition';
 export default function BusCard({bus}) {
   const {t} = useTranslation('monitors');
   const {colour} = useChannel(`aux.${bus.id}`);
-  const level = useLevelControl(`aux.${bus.id}`);
   const hasMeters = useCapability('meters');
   const [isQrOpen, setIsQrOpen] = useState(false);
   const label = formatBuses(bus.buses);
@@ -55,13 +52,7 @@ export default function BusCard({bus}) {
         <SendPosition bus={bus} />
       </header>
       <BusListener bus={bus} />
-      <Slider
-        label={t('bus.levelLabel', {bus: label})}
-        caption={t(bus.isMuted ? 'bus.muted' : 'bus.level')}
-        control={level}
-        format={formatDb}
-        colour={colour}
-      />
+      <BusLevel bus={bus} colour={colour} />
       <div className={styles.actions}>
         <Button
           as={Link}

@@ -71,6 +71,13 @@
   color: var(--color-success);
 }
 
+.level {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) auto;
+  align-items: center;
+  gap: 12px;
+}
+
 .actions {
   display: grid;
   grid-template-columns: minmax(0, 1fr) auto auto auto;

@@ -61,11 +61,10 @@ function RestoreNotice({names}) {
 export default function MonitorNotices() {
   const takeovers = useValue('monitors.takeovers');
   const overwrittenNames = useValue('monitors.overwrittenNames');
-  const hasSolo = useValue('hasSolo');
-  const isSilencedBySolo = useValue('monitors.isSilencedBySolo');
+  const soloWarning = useValue('monitors.soloWarning');
   return (
     <>
-      {hasSolo && isSilencedBySolo && <SoloNotice />}
+      {soloWarning === 'active' && <SoloNotice />}
       {takeovers.map(takeover => (
         <TakeoverNotice key={takeover.id} {...takeover} />
       ))}

@@ -24,8 +24,7 @@ registerLocale('monitors', locale);
 function BusList() {
   const {t} = useTranslation('monitors');
   const buses = useValue('monitors.buses');
-  const isSilencedBySolo = useValue('monitors.isSilencedBySolo');
-  const hasSolo = useValue('hasSolo');
+  const soloWarning = useValue('monitors.soloWarning');
   const canReadBack = useCapability('readBack');
   const reservedBuses = buses.filter(bus => bus.otherUse && !bus.musicianName);
   const headphoneBuses = buses.filter(bus => !reservedBuses.includes(bus));
@@ -36,7 +35,6 @@ function BusList() {
   }
   return (
     <div className={styles.list}>
-      {isSilencedBySolo && !hasSolo && <SoloNotice isStanding />}
       {!canReadBack && <Notice icon={infoIcon}>{t('unknownSends')}</Notice>}
       {headphoneBuses.length === 0 && (
         <Notice icon={infoIcon}>{t('empty')}</Notice>
@@ -46,6 +44,8 @@ function BusList() {
           <BusCard key={bus.id} bus={bus} />
         ))}
       </div>
+      {/* Below the cards, because it appears when a musician joins and must not move them. */}
+      {soloWarning === 'possible' && <SoloNotice isStanding />}
       {reservedBuses.length > 0 && (
         <section>
           <h2 className="caption">{t('groups.reserved')}</h2>
