@@ -196,3 +196,29 @@ test('the last locator stores the playhead and returns to it', async ({
 
   await expect.poll(() => simulator.getTransport().seconds).toBeCloseTo(30);
 });
+
+test('the playhead stands on a located marker, and moves on during playback', async ({
+  openEngineer,
+}) => {
+  const page = await openEngineer({path});
+  const playhead = page.getByTestId('playhead');
+  await getButton(page, 'Go to Verse').click();
+  const verseLeft = await getLeft(getButton(page, 'Go to Verse'));
+  await expect.poll(() => getLeft(playhead)).toBeCloseTo(verseLeft - 1, 0);
+
+  await getButton(page, 'Play').click();
+
+  await expect.poll(() => getLeft(playhead)).toBeGreaterThan(verseLeft + 3);
+});
+
+test('the view follows a locate beyond its edge', async ({
+  openEngineer,
+  simulator,
+}) => {
+  const page = await openEngineer({path});
+  await expect(getButton(page, 'Go to Verse')).toBeVisible();
+
+  simulator.panel.locate(3600);
+
+  await expect(page.getByTestId('playhead')).toBeInViewport();
+});

@@ -1,24 +1,20 @@
 import stopIcon from '@material-design-icons/svg/filled/stop.svg?raw';
 import {useTranslation} from 'react-i18next';
 import locale from '../../assets/locales/transport.json';
-import Digits from '../../components/Digits';
 import ShellTile from '../../components/ShellTile';
 import useValues from '../../hooks/useValues';
 import request from '../../store/request';
 import {registerLocale} from '../../utils/i18n';
+import TimeCode from './TimeCode';
 
 registerLocale('transport', locale);
 
-const PATHS = [
-  'transport.state',
-  'transport.timeCode',
-  'transport.isPositionKnown',
-];
+const PATHS = ['transport.state', 'transport.isPositionKnown'];
 
 /** The time code and Stop, while the transport runs. */
 export default function TransportStatus() {
   const {t} = useTranslation('transport');
-  const [state = 'stopped', timeCode, isPositionKnown] = useValues(PATHS);
+  const [state = 'stopped', isPositionKnown] = useValues(PATHS);
 
   if (state === 'stopped') {
     return null;
@@ -30,7 +26,7 @@ export default function TransportStatus() {
       label={t(isRecording ? 'stopRecording' : 'stopPlaying')}
       variant={isRecording ? 'danger' : undefined}
       onClick={() => request('transport', {action: 'stop'})}>
-      {isPositionKnown ? <Digits>{timeCode}</Digits> : t('stop')}
+      {isPositionKnown ? <TimeCode /> : t('stop')}
     </ShellTile>
   );
 }

@@ -3,45 +3,35 @@ import {useTranslation} from 'react-i18next';
 import {locateTo} from '../actions';
 import {convertToX, layOutFlags, listVisibleMarkers} from './geometry';
 import styles from './MarkerFlags.module.css';
-import {useViewStore} from './viewStore';
 
-const Flag = memo(function Flag({flag, left}) {
+const Flag = memo(function Flag({label, seconds, left, maxWidth}) {
   const {t} = useTranslation('daw');
   return (
     <button
       type="button"
-      aria-label={t('markers.goTo', {name: flag.label})}
+      aria-label={t('markers.goTo', {name: label})}
       className={styles.flag}
-      style={{left, maxWidth: flag.maxWidth}}
-      onClick={() => locateTo(flag.seconds)}>
-      <span className="truncate">{flag.label}</span>
+      style={{left, maxWidth}}
+      onClick={() => locateTo(seconds)}>
+      <span className="truncate">{label}</span>
     </button>
   );
 });
 
-/** The flags in view. Scrolling moves only their common layer, which starts at the first of a screenful. */
-export default function MarkerFlags({markers}) {
-  const view = useViewStore();
-  const {pixelsPerSecond} = view;
+/** The flags of the markers in a `ScrollLayer`'s `tile`, as many as fit. */
+export default function MarkerFlags({tile, markers}) {
+  const {pixelsPerSecond} = tile;
   const flags = useMemo(
     () => layOutFlags(markers, pixelsPerSecond),
     [markers, pixelsPerSecond],
   );
-  const screenSeconds = Math.max(view.width, 1) / pixelsPerSecond;
-  const originSeconds =
-    Math.floor(view.startSeconds / screenSeconds) * screenSeconds;
-
-  return (
-    <div
-      className={styles.layer}
-      style={{transform: `translateX(${convertToX(view, originSeconds)}px)`}}>
-      {listVisibleMarkers(view, flags).map(flag => (
-        <Flag
-          key={flag.time}
-          flag={flag}
-          left={(flag.seconds - originSeconds) * pixelsPerSecond}
-        />
-      ))}
-    </div>
-  );
+  return listVisibleMarkers(tile, flags).map(flag => (
+    <Flag
+      key={flag.time}
+      label={flag.label}
+      seconds={flag.seconds}
+      left={convertToX(tile, flag.seconds)}
+      maxWidth={flag.maxWidth}
+    />
+  ));
 }

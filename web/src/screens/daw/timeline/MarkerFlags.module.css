@@ -1,10 +1,3 @@
-.layer {
-  position: absolute;
-  top: 0;
-  left: 0;
-  will-change: transform;
-}
-
 .flag {
   position: absolute;
   top: 0;
@@ -12,6 +5,7 @@
   align-items: center;
   min-width: var(--touch-size);
   height: var(--touch-size);
+  pointer-events: auto;
   touch-action: none;
 }
 

@@ -1,54 +1,71 @@
-import {useEffect, useRef, useState} from 'react';
-import useValues from '../../../hooks/useValues';
+import {useEffect, useLayoutEffect, useRef, useState} from 'react';
+import useValue from '../../../hooks/useValue';
+import {getValue, subscribeToPath} from '../../../store/pathStore';
 import {convertToX} from './geometry';
-import createPlayheadClock from './playheadClock';
+import createPlayheadClock, {MAX_EXTRAPOLATION_MS} from './playheadClock';
+import ScrollLayer from './ScrollLayer';
 import styles from './Timeline.module.css';
-import {followPlayhead, useViewStore} from './viewStore';
+import {followPlayhead} from './viewStore';
 
-const PATHS = [
-  'transport.state',
-  'transport.seconds',
-  'transport.isPositionKnown',
-];
+const SECONDS_PATH = 'transport.seconds';
 
-/** The line at the transport's position, which it moves outside React on every display frame. */
-export default function Playhead() {
-  const [state, seconds, isKnown] = useValues(PATHS);
+/** Each position report restarts an animation, which the browser runs off the main thread. */
+function Line({tile, state}) {
   const [clock] = useState(createPlayheadClock);
   const lineRef = useRef(null);
-  const isMoving = isKnown && (state === 'playing' || state === 'recording');
+  const isMoving = state === 'playing' || state === 'recording';
 
-  useEffect(() => {
-    clock.report(seconds, isMoving, performance.now());
-    if (isKnown) {
-      followPlayhead(seconds);
-    }
-    let frameId;
-    function moveLine() {
-      const time = clock.getSeconds(performance.now());
-      const x = convertToX(useViewStore.getState(), time);
-      lineRef.current?.style.setProperty('transform', `translateX(${x}px)`);
-    }
+  useLayoutEffect(() => {
+    let animation;
     function animateLine() {
-      moveLine();
-      frameId = isMoving && requestAnimationFrame(animateLine);
+      const now = performance.now();
+      clock.report(getValue(SECONDS_PATH), isMoving, now);
+      const transform = [now, now + MAX_EXTRAPOLATION_MS].map(
+        time => `translateX(${convertToX(tile, clock.getSeconds(time))}px)`,
+      );
+      animation?.cancel();
+      animation = lineRef.current.animate(
+        {transform},
+        {duration: isMoving ? MAX_EXTRAPOLATION_MS : 0, fill: 'forwards'},
+      );
+      // Left to itself it would start a frame later, and stutter at each report.
+      animation.startTime = now;
     }
     animateLine();
-    const unsubscribe = useViewStore.subscribe(moveLine);
+    const unsubscribe = subscribeToPath(SECONDS_PATH, animateLine);
     return () => {
-      cancelAnimationFrame(frameId);
       unsubscribe();
+      animation.cancel();
     };
-  }, [clock, seconds, isKnown, isMoving]);
+  }, [clock, tile, isMoving]);
+
+  return (
+    <div
+      ref={lineRef}
+      data-testid="playhead"
+      data-state={state}
+      className={styles.playhead}
+    />
+  );
+}
+
+/** The line at the transport's position while that is known, which the view follows. */
+export default function Playhead() {
+  const state = useValue('transport.state');
+  const isKnown = useValue('transport.isPositionKnown');
+
+  useEffect(() => {
+    const followPosition = () =>
+      isKnown && followPlayhead(getValue(SECONDS_PATH));
+    followPosition();
+    return subscribeToPath(SECONDS_PATH, followPosition);
+  }, [isKnown]);
 
   return (
     <div className={styles.playheadArea}>
-      <div
-        ref={lineRef}
-        hidden={!isKnown}
-        data-state={state}
-        className={styles.playhead}
-      />
+      {isKnown && (
+        <ScrollLayer>{tile => <Line tile={tile} state={state} />}</ScrollLayer>
+      )}
     </div>
   );
 }

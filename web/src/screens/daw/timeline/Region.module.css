@@ -39,10 +39,10 @@
 
 .region {
   position: absolute;
-  z-index: 1;
   top: 0;
   height: 100%;
   color: var(--color-secondary-text);
+  pointer-events: auto;
 }
 
 .loop {

@@ -4,6 +4,7 @@ import {locateTo} from '../actions';
 import {drawRuler} from './drawTimeline';
 import {convertToTime} from './geometry';
 import MarkerFlags from './MarkerFlags';
+import ScrollLayer from './ScrollLayer';
 import styles from './Timeline.module.css';
 import TimelineCanvas from './TimelineCanvas';
 import useViewGestures from './useViewGestures';
@@ -33,8 +34,14 @@ export default function Ruler({markers}) {
       data-testid="ruler"
       className={styles.ruler}
       {...gestures}>
-      <TimelineCanvas draw={drawRuler} markers={markers} />
-      <MarkerFlags markers={markers} />
+      <ScrollLayer>
+        {tile => (
+          <>
+            <TimelineCanvas tile={tile} draw={drawRuler} markers={markers} />
+            <MarkerFlags tile={tile} markers={markers} />
+          </>
+        )}
+      </ScrollLayer>
     </div>
   );
 }

@@ -10,6 +10,7 @@ import Playhead from './Playhead';
 import RegionHeader from './RegionHeader';
 import RegionLane from './RegionLane';
 import Ruler from './Ruler';
+import ScrollLayer from './ScrollLayer';
 import Span from './Span';
 import styles from './Timeline.module.css';
 import TimelineCanvas from './TimelineCanvas';
@@ -101,9 +102,18 @@ export default function Timeline({trackIds, markers, onOpenOptions}) {
             ))}
             {trackIds.length === 0 && <div className={styles.lane} />}
             {loop.isOn && loop.range && (
-              <Span range={loop.range} className={styles.loopWash} />
+              <Span isBehind range={loop.range} className={styles.loopWash} />
             )}
-            <TimelineCanvas draw={drawGrid} markers={timedMarkers} isUniform />
+            <ScrollLayer>
+              {tile => (
+                <TimelineCanvas
+                  tile={tile}
+                  draw={drawGrid}
+                  markers={timedMarkers}
+                  isUniform
+                />
+              )}
+            </ScrollLayer>
           </div>
         </div>
         <Playhead />

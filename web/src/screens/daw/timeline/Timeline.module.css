@@ -86,7 +86,6 @@
 
 .punchBlock {
   position: absolute;
-  z-index: 1;
   top: 5px;
   bottom: 5px;
   display: flex;
@@ -109,16 +108,25 @@
   bottom: 0;
   background: var(--color-sends);
   opacity: 0.16;
-  pointer-events: none;
 }
 
-.canvas {
+.layer {
   position: absolute;
   top: 0;
   left: 0;
-  width: 100%;
   height: 100%;
   pointer-events: none;
+  will-change: transform;
+}
+
+.raised {
+  z-index: 1;
+}
+
+.canvas {
+  display: block;
+  width: 100%;
+  height: 100%;
 }
 
 .playheadArea {

@@ -47,6 +47,16 @@ export function placeView(seconds, x, pixelsPerSecond) {
   };
 }
 
+/** Returns the view, twice as wide, that contains `view` and stays the same for a screenful of scrolling. */
+export function getTile({startSeconds, pixelsPerSecond, width}) {
+  const screenSeconds = Math.max(width, 1) / pixelsPerSecond;
+  return {
+    startSeconds: Math.floor(startSeconds / screenSeconds) * screenSeconds,
+    pixelsPerSecond,
+    width: width * 2,
+  };
+}
+
 /** Returns the round times that the ruler labels, and the `interval` between them. */
 export function listTicks(view) {
   const interval = TICK_INTERVALS.find(

@@ -1,6 +1,7 @@
 import {
   convertToTime,
   convertToX,
+  getTile,
   layOutFlags,
   listTicks,
   moveRange,
@@ -20,6 +21,13 @@ test('zooming keeps the time under the pointer', () => {
 
 test('the view never starts before the song', () => {
   expect(placeView(1, 500, 4).startSeconds).toBe(0);
+});
+
+test('a tile covers every view of its screenful', () => {
+  const tile = {startSeconds: 200, pixelsPerSecond: 4, width: 1600};
+
+  expect(getTile({...view, startSeconds: 200})).toEqual(tile);
+  expect(getTile({...view, startSeconds: 399})).toEqual(tile);
 });
 
 test('the ruler has round ticks at every scale', () => {

@@ -3,7 +3,7 @@ const MAX_JITTER_SECONDS = 0.25;
 /** The part of the jitter that each report corrects. */
 const CORRECTION_FRACTION = 0.1;
 /** The playhead waits once reports have been missing for this long. */
-const MAX_EXTRAPOLATION_MS = 1000;
+export const MAX_EXTRAPOLATION_MS = 1000;
 
 /** Returns a clock that moves evenly between the bridge's position reports. Times are in ms. */
 export default function createPlayheadClock() {

@@ -3,6 +3,8 @@ import useDrag from '../../../hooks/useDrag';
 import {scrollView, zoomAt} from './viewStore';
 
 const WHEEL_ZOOM_PER_PIXEL = 0.005;
+/** Fingers that are almost above each other would zoom wildly. */
+const MIN_PINCH_DISTANCE_PX = 24;
 
 /**
  * Returns the pointer handlers with which the element in `ref` scrolls the view
@@ -50,9 +52,9 @@ export default function useViewGestures(ref, onTap) {
     }
     touches.set(pointerId, clientX);
     const otherX = [...touches].find(([id]) => id !== pointerId)?.[1];
-    const factor = (clientX - otherX) / (previousX - otherX);
-    if (factor > 0 && Number.isFinite(factor)) {
-      zoomAt(getX(otherX), factor);
+    const distances = [clientX - otherX, previousX - otherX].map(Math.abs);
+    if (Math.min(...distances) >= MIN_PINCH_DISTANCE_PX) {
+      zoomAt(getX(otherX), distances[0] / distances[1]);
     }
   }
 

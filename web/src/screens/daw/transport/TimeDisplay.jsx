@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import Digits from '../../../components/Digits';
-import useValue from '../../../hooks/useValue';
 import useValues from '../../../hooks/useValues';
 import classNames from '../../../utils/classNames';
+import TimeCode from '../TimeCode';
 import useArmedTracks from '../useArmedTracks';
 import styles from './TransportPanel.module.css';
 
@@ -12,12 +11,6 @@ const PATHS = [
   'transport.frameRate',
   'transport.isPositionKnown',
 ];
-
-function TimeCode() {
-  return (
-    <Digits className={styles.digits}>{useValue('transport.timeCode')}</Digits>
-  );
-}
 
 /** Names the armed tracks; without any it shows `hint`, or says so. */
 function ArmedSummary({hint}) {
@@ -60,7 +53,11 @@ export default function TimeDisplay({canMove, onGoTo}) {
         )}
         onClick={onGoTo}>
         <span role="timer" aria-label={t('display.timeCode')}>
-          {isPositionKnown ? <TimeCode /> : UNKNOWN_TIME_CODE}
+          {isPositionKnown ? (
+            <TimeCode className={styles.digits} />
+          ) : (
+            UNKNOWN_TIME_CODE
+          )}
         </span>
       </button>
       <p className={classNames(styles.summary, 'truncate')}>
