@@ -12,7 +12,11 @@ module.exports = function buildBridge() {
     return;
   }
   const options = {cwd: projectDirectory, stdio: 'inherit'};
-  execFileSync('npm', ['run', '--silent', 'build:web', '--', '--', '--logLevel', 'warn'], options);
+  execFileSync(
+    'npm',
+    ['run', '--silent', 'build:web', '--', '--', '--logLevel', 'warn'],
+    options,
+  );
   execFileSync(
     'go',
     [
