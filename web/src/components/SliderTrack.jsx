@@ -4,10 +4,12 @@ import styles from './SliderTrack.module.css';
 
 /**
  * A horizontal slider without a caption; see `useRangeInput` for its props. A
- * vertical swipe on it scrolls the list. It fills from `resetValue`, else from the left.
+ * vertical swipe on it scrolls the list. It fills from `originValue`, else from
+ * `resetValue`, else from the left.
  */
 export default function SliderTrack({
   colour,
+  originValue,
   className,
   children,
   ...inputOptions
@@ -18,7 +20,8 @@ export default function SliderTrack({
     axis: 'x',
   });
   const origin =
-    scale.toPosition(resetValue ?? scale.min) / (scale.maxPosition || 1);
+    scale.toPosition(originValue ?? resetValue ?? scale.min) /
+    (scale.maxPosition || 1);
 
   return (
     <div

@@ -7,6 +7,7 @@ import createLazyScreen from '../../utils/createLazyScreen';
 import {registerLocale} from '../../utils/i18n';
 import Mixer from '../mixer/Mixer';
 import UnknownValuesNotice from '../mixer/UnknownValuesNotice';
+import MonitorNotices from '../monitors/MonitorNotices';
 import ProjectActivity from '../projects/ProjectActivity';
 import BatteryNotice from './BatteryNotice';
 import Navigation from './Navigation';
@@ -50,6 +51,7 @@ export default function Engineer() {
         <div className={styles.notices}>
           <BatteryNotice />
           <Route path="/mixer/*?" component={UnknownValuesNotice} />
+          <MonitorNotices />
           <ProjectActivity />
         </div>
       </div>
