@@ -87,6 +87,7 @@ test('Projects', async ({page, bridge, simulator}) => {
   await expect(getButton(page, 'Send to console')).toBeVisible();
   await checkAndCapture(page, 'projects-other-song');
   await getButton(page, 'Send to console').click();
+  await expect(page.getByText('Add missing markers')).toBeVisible();
   await getButton(page, 'Changes to Routing').click();
   await checkAndCapture(page, 'projects-send');
   await page.keyboard.press('Escape');

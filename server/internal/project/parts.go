@@ -76,7 +76,7 @@ func (s *Service) captureParts(record *Project, parts []Part) {
 		if part != PartMarkers {
 			stored := record.getSnapshot(snapshot.Kind(part))
 			*stored = s.tracker.Capture(snapshot.Kind(part)).FillFrom(*stored)
-		} else if markers, isComplete := s.recorder.ListMarkers(); isComplete {
+		} else if markers, isComplete := s.recorder.ListMarkers(); isComplete && !s.markerHold.IsActive() {
 			record.Markers = append([]recorder.Marker{}, markers...)
 		}
 	}

@@ -45,6 +45,8 @@ type Service struct {
 	// saved is the version of open that the database holds.
 	saved     *Project
 	saveTimer *eventloop.Timer
+	// markerHold runs after a change of the console's markers, which may be those of a song that has not been noticed yet.
+	markerHold *eventloop.Timer
 	// detachedParts are those that the open project keeps as stored, rather than taking them from the console.
 	detachedParts []Part
 	// undecidedSyncCount counts the finished syncs whose song has not been compared with the project's.
@@ -62,6 +64,7 @@ func New(ctx context.Context, h *hub.Hub, repository Repository, features Featur
 		Queue: s.queue, Tracker: s.tracker, Runner: s.runner, Recorder: features.Recorder, Monitors: features.Monitors,
 	})
 	s.saveTimer = h.Loop.NewTimer(s.autosave)
+	s.markerHold = h.Loop.NewTimer(s.autosave)
 	s.registerActions()
 	s.registerSendActions()
 	s.followChanges()

@@ -18,14 +18,20 @@ const (
 
 // Save saves the open project as it is now, and calls done when that and every earlier save has ended.
 func (s *Service) Save(done func(error)) {
-	s.tracker.ReleaseHold()
+	s.releaseHolds()
 	s.saveOpenProject(done)
+}
+
+// releaseHolds takes the console as it is now, as the engineer expects of an action that they asked for.
+func (s *Service) releaseHolds() {
+	s.tracker.ReleaseHold()
+	s.markerHold.Stop()
 }
 
 func (s *Service) followChanges() {
 	s.tracker.ObserveChanges(s.scheduleSave)
 	s.tracker.ObserveSyncs(s.autosave, s.queueSyncDecision)
-	s.recorder.ObserveMarkers(s.scheduleSave)
+	s.recorder.ObserveMarkers(func() { s.markerHold.Reset(snapshot.HoldDuration) })
 	s.hub.Values.Observe(func(paths []string) {
 		if slices.ContainsFunc(paths, func(path string) bool { return IsLayoutValue(path) || snapshot.IsSoundValue(path) }) {
 			s.scheduleSave()

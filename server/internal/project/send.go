@@ -24,8 +24,8 @@ func (s *Service) registerSendActions() {
 			if err := s.checkComparable(); err != nil {
 				return err
 			}
-			s.tracker.ReleaseHold()
-			s.updateOpenProject()
+			s.releaseHolds()
+			s.autosave()
 			return handle(request, options, respond)
 		})
 	}

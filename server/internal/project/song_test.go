@@ -8,7 +8,9 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"longthrow/server/internal/bridge/bridgetest"
+	"longthrow/server/internal/console/consoletest"
 	"longthrow/server/internal/project/projecttest"
+	"longthrow/server/internal/recorder/recordertest"
 )
 
 const firstSongName = "Demo"
@@ -35,6 +37,23 @@ func TestAnotherSongNeverOverwritesStoredMix(t *testing.T) {
 
 			assert.Equal(t, "otherSong", f.Engineer.Get("project.mixState"))
 			assert.True(t, expected.Equals(loadProject(t, f, id).Mix), "delay %s", delay)
+		})
+	}
+}
+
+func TestAnotherSongNeverOverwritesStoredMarkers(t *testing.T) {
+	options := bridgetest.Options{Prepare: func(c *consoletest.Console) { recordertest.Attach(c, recordertest.Marker{Time: 30000, Name: "Verse"}) }}
+	// The poll of the markers may reach the other song before or after the poll of its name.
+	for delay := time.Duration(0); delay < 6*time.Second; delay += 400 * time.Millisecond {
+		projecttest.Run(t, options, func(t *testing.T, f *fixture) {
+			id := f.CreateProject("Gig")
+			f.Settle()
+			bridgetest.Wait(delay)
+
+			recordertest.Attach(f.Console)
+			loadSong(f, "Other", 0)
+
+			assert.Len(t, loadProject(t, f, id).Markers, 1, "delay %s", delay)
 		})
 	}
 }

@@ -10,8 +10,8 @@ import (
 	"longthrow/server/internal/roland"
 )
 
-// holdDuration outlasts the link's poll of the song, which takes up to a second to find that another one was loaded.
-const holdDuration = 2 * time.Second
+// HoldDuration outlasts the link's poll of the song, which takes up to a second to find that another one was loaded.
+const HoldDuration = 2 * time.Second
 
 // Sync describes a finished sync of the console.
 type Sync struct {
@@ -28,7 +28,7 @@ type Tracker struct {
 	hub      *hub.Hub
 	isSynced bool
 	pending  Sync
-	// held holds the state from before a read found a change, for holdDuration.
+	// held holds the state from before a read found a change, for HoldDuration.
 	held      map[Kind]Snapshot
 	holdTimer *eventloop.Timer
 
@@ -64,7 +64,7 @@ func (t *Tracker) Capture(kind Kind) Snapshot {
 	return Capture(t.hub, kind)
 }
 
-// ReleaseHold makes Capture return the current values, as the engineer expects of a save that they asked for.
+// ReleaseHold makes Capture return the current values.
 func (t *Tracker) ReleaseHold() {
 	t.held = nil
 	t.holdTimer.Stop()
@@ -116,7 +116,7 @@ func (t *Tracker) holdStateBefore(changes []console.Change) {
 	for _, kind := range Kinds {
 		t.held[kind] = CaptureBefore(t.hub, kind, changes)
 	}
-	t.holdTimer.Reset(holdDuration)
+	t.holdTimer.Reset(HoldDuration)
 }
 
 func (t *Tracker) followEvent(event console.Event) {

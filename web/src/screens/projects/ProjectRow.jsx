@@ -2,6 +2,7 @@ import duplicateIcon from '@material-design-icons/svg/filled/content_copy.svg?ra
 import renameIcon from '@material-design-icons/svg/filled/edit.svg?raw';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useLocation} from 'wouter';
 import ListRow from '../../components/ListRow';
 import NamePromptSheet from '../../modals/NamePromptSheet';
 import request from '../../store/request';
@@ -11,6 +12,7 @@ import formatTime from './formatTime';
 /** One project: a tap opens it, and its menu renames, duplicates or deletes it. */
 export default function ProjectRow({project, isOpen, hasOthers}) {
   const {t} = useTranslation('projects');
+  const [, navigate] = useLocation();
   const {id, name, songName, updatedAt} = project;
   // 'rename' or 'duplicate': the action that is waiting for a name.
   const [action, setAction] = useState();
@@ -19,6 +21,7 @@ export default function ProjectRow({project, isOpen, hasOthers}) {
     const result = await request('project', {action: 'open', id});
     if (!result.error && !isOpen) {
       showToast(t('list.opened', {name}));
+      navigate('/projects');
     }
   }
 
