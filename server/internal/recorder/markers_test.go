@@ -186,3 +186,13 @@ func TestReadingStopsWhenTheConsoleGivesNoMarkers(t *testing.T) {
 		assert.Empty(t, s.listWrites())
 	})
 }
+
+func TestReadingStopsWhenNoNumberGivesTheFirstMarker(t *testing.T) {
+	prepare := func(_ *consoletest.Console, recorder *recordertest.Recorder) { recorder.FirstNumber = 5 }
+	runSession(t, options{markers: songMarkers, prepare: prepare}, func(t *testing.T, s *session) {
+		s.Settle()
+
+		assert.Equal(t, "failed", s.engineer.Get("markers.status"))
+		assert.Len(t, s.listMarkers(), len(songMarkers))
+	})
+}

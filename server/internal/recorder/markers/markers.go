@@ -150,7 +150,7 @@ func (l *List) runNext() {
 	switch {
 	case l.active != nil:
 	case canRead && !l.isTimeRead:
-		l.start(operation{l.readTimes, l.countRead})
+		l.start(operation{l.readTimes, l.countTimesRead})
 	case len(l.queued) > 0:
 		next := l.queued[0]
 		l.queued = l.queued[1:]

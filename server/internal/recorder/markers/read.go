@@ -26,6 +26,13 @@ func (l *List) Check() {
 	}, func(error) {})
 }
 
+// countTimesRead keeps the failures while names are unread. A failed name reads the times again, which would otherwise never end.
+func (l *List) countTimesRead(err error) {
+	if err != nil || l.findUnreadName() < 0 {
+		l.countRead(err)
+	}
+}
+
 func (l *List) countRead(err error) {
 	if err == nil {
 		l.failedCount = 0
