@@ -56,6 +56,8 @@ type header struct {
 	OpenProjectID string    `json:"openProjectId"`
 	// Values holds the stored values that isBackedUp accepts.
 	Values map[string]json.RawMessage `json:"values"`
+	// openProject, unless nil, is written in place of the stored project that has its id.
+	openProject *project.Project
 }
 
 // Record is one stored record. Exactly one field is set.

@@ -14,6 +14,7 @@ import (
 
 	"longthrow/server/internal/bridge/bridgetest"
 	"longthrow/server/internal/hub"
+	"longthrow/server/internal/project"
 )
 
 func (f *fixture) listAutomaticBackups() []string {
@@ -108,6 +109,15 @@ func TestBackupHoldsMoveThatHasNotBeenSavedYet(t *testing.T) {
 		channels := findObject(f.exportContent(), "projects", "mix", "channels")
 
 		assert.Equal(t, []any{-42.0}, channels["master.fader"])
+	})
+}
+
+func TestBackupHoldsOpenProjectThatDatabaseLacks(t *testing.T) {
+	run(t, func(t *testing.T, f *fixture) {
+		id := f.CreateProject("Gig")
+		require.NoError(t, f.Store.UpdateProject(t.Context(), project.Project{Summary: project.Summary{ID: id, Name: "Outdated"}}))
+
+		assert.Equal(t, "Gig", findObject(f.exportContent(), "projects")["name"])
 	})
 }
 

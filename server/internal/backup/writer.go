@@ -14,11 +14,12 @@ const fileBufferSize = 32 << 10
 // fileWriter streams a backup with one record on each line. After a write has failed, every later one fails too.
 type fileWriter struct {
 	*bufio.Writer
-	archive Archive
+	archive     Archive
+	openProject *project.Project
 }
 
 func writeFile(destination io.Writer, head header, archive Archive) error {
-	w := fileWriter{bufio.NewWriterSize(destination, fileBufferSize), archive}
+	w := fileWriter{bufio.NewWriterSize(destination, fileBufferSize), archive, head.openProject}
 	if err := w.openObject(head); err != nil {
 		return err
 	}
@@ -35,6 +36,9 @@ func writeFile(destination io.Writer, head header, archive Archive) error {
 }
 
 func (w fileWriter) writeProject(record project.Project) error {
+	if w.openProject != nil && w.openProject.ID == record.ID {
+		record = *w.openProject
+	}
 	if err := w.openObject(record); err != nil {
 		return err
 	}

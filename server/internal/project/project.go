@@ -76,6 +76,11 @@ func New(ctx context.Context, h *hub.Hub, repository Repository, features Featur
 	return s, nil
 }
 
+// GetOpenProject returns the open project, which is newer than the stored one while a save fails, or nil.
+func (s *Service) GetOpenProject() *Project {
+	return s.open
+}
+
 // ReplaceAll saves the open project, holds back every request and save while replace
 // exchanges the stored records and hub.ProjectIDPath, and then opens that project.
 func (s *Service) ReplaceAll(replace func(finish func(error)), done func(error)) {
