@@ -2,6 +2,9 @@ package console
 
 import "longthrow/server/internal/midi"
 
+// maxQueuedCommands is about 3 s of the link. Commands never merge, so a faster client would queue them without bound.
+const maxQueuedCommands = 100
+
 // Command is a message that is sent once, as it is, and never merged with another.
 // Commands of one Class and OwnerID keep their order.
 type Command struct {
@@ -14,12 +17,23 @@ type Command struct {
 	OnSent func()
 }
 
-// Send queues command. It returns ErrDisconnected unless the console answers.
+// Send queues command. It returns ErrDisconnected unless the console answers, and
+// ErrQueueFull for a command below ClassStop while too many are waiting.
 func (l *Link) Send(command Command) error {
+	if err := l.checkSendable(command.Class); err != nil {
+		return err
+	}
+	l.queueCommand(command)
+	return nil
+}
+
+func (l *Link) checkSendable(class Class) error {
 	if l.state == StateDisconnected {
 		return ErrDisconnected
 	}
-	l.queueCommand(command)
+	if class != ClassStop && len(l.scheduler.listItems(func(queued *item) bool { return queued.command != nil })) >= maxQueuedCommands {
+		return ErrQueueFull
+	}
 	return nil
 }
 

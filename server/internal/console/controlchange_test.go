@@ -58,3 +58,26 @@ func TestSceneRecallMakesControlChangeValuesUnknown(t *testing.T) {
 		assert.False(t, isKnown)
 	})
 }
+
+func TestArmingOnThePanelIsNotTheEchoOfAnUnmute(t *testing.T) {
+	const recordStatus = 2
+	runSynced(t, "vs-1680", func(t *testing.T, h *harness) {
+		h.write("tracks.1.mute", 0)
+		wait(200 * time.Millisecond)
+		h.fake.MovePanel("tracks.1.status", recordStatus)
+		wait(100 * time.Millisecond)
+
+		assert.Equal(t, recordStatus, h.getRaw("tracks.1.status"))
+	})
+}
+
+func TestControlChangeOutOfRangeMakesTheValueUnknown(t *testing.T) {
+	runSynced(t, "vs-1680", func(t *testing.T, h *harness) {
+		h.fake.MovePanel("tracks.1.pan", 90)
+		h.fake.MovePanel("tracks.1.pan", 0)
+		wait(100 * time.Millisecond)
+
+		_, isKnown := h.getValue("tracks.1.pan")
+		assert.False(t, isKnown)
+	})
+}

@@ -119,7 +119,7 @@ func (l *Link) skipUnreadableEffectBlocks(processor *roland.Processor) {
 		l.blocks[processor.ParameterBlock.Index].needsSync = false
 	}
 	isFirstOfBoard := processor.Number%2 == 1 && processor.Number < len(l.profile.Processors)
-	if isFirstOfBoard && !l.isHeaderValid(processor) {
+	if isFirstOfBoard && !l.blocks[processor.Header.Index].isAnswered {
 		second := l.profile.Processors[processor.Number]
 		l.blocks[second.Header.Index].needsSync = false
 		l.blocks[second.ParameterBlock.Index].needsSync = false
@@ -138,6 +138,17 @@ func (l *Link) followEffectHeader(processor *roland.Processor, changes []Change)
 		l.scheduleRead(processor.ParameterBlock, 0)
 	}
 	return changes
+}
+
+// receiveUnawaitedHeader reads the processor again instead of taking the readings, which
+// may be the echo of an earlier change: a wrong algorithm gives every slot a wrong meaning.
+func (l *Link) receiveUnawaitedHeader(processor *roland.Processor, readings []reading) {
+	if slices.ContainsFunc(readings, func(read reading) bool {
+		return l.isDifferent(read) || read.isInRange && !l.entries[read.Parameter.Index].isKnown
+	}) {
+		l.rereadProcessor(processor)
+		l.observers.notifyChanges(l.forgetParameters(nil, processor.Slots))
+	}
 }
 
 func (l *Link) forgetProcessor(processor *roland.Processor) {

@@ -2,6 +2,7 @@ package console_test
 
 import (
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -10,7 +11,13 @@ import (
 	"longthrow/server/internal/console/consoletest"
 )
 
-const reverbAlgorithm = 0
+const (
+	reverbAlgorithm    = 0
+	delayAlgorithm     = 1
+	chorusAlgorithm    = 2
+	masteringAlgorithm = 35
+	unlistedAlgorithm  = 40
+)
 
 func (h *harness) describeEffectChange(processorNumber int) console.EffectChange {
 	return console.EffectChange{Processor: h.link.Profile().Processors[processorNumber-1], Class: console.ClassEngineer}
@@ -79,11 +86,7 @@ func TestPatchSelectSendsBankThenProgram(t *testing.T) {
 		require.NoError(t, query(h, func() error { return h.link.SelectPatch(h.describeEffectChange(1), 139) }))
 		wait(settleDuration)
 
-		var sent []string
-		for _, message := range h.listWrites() {
-			sent = append(sent, message.Hex())
-		}
-		assert.Equal(t, []string{"B0 00 00", "B0 20 01", "C0 27"}, sent)
+		assert.Equal(t, []string{"B0 00 00", "B0 20 01", "C0 27"}, h.listWrittenHex())
 	})
 }
 
@@ -99,5 +102,100 @@ func TestProcessorWithAnUnconfirmedAddressIsWrittenByNRPN(t *testing.T) {
 func TestProcessorWithAnUnconfirmedAddressRefusesAnAlgorithm(t *testing.T) {
 	runSynced(t, "vs-1680", func(t *testing.T, h *harness) {
 		assert.ErrorIs(t, h.selectAlgorithm(2, reverbAlgorithm), console.ErrUnsupported)
+	})
+}
+
+func TestReturningToTheEarlierAlgorithmIsNotUndoneByAResend(t *testing.T) {
+	runSynced(t, "vs-2480", func(t *testing.T, h *harness) {
+		require.NoError(t, h.selectAlgorithm(1, reverbAlgorithm))
+		require.NoError(t, h.selectAlgorithm(1, delayAlgorithm))
+		wait(settleDuration)
+
+		assert.Equal(t, delayAlgorithm, h.fake.GetRaw("effects.1.algorithm"))
+	})
+}
+
+func TestPatchSelectsOfTwoClientsDoNotInterleave(t *testing.T) {
+	runSynced(t, "vs-2480", func(t *testing.T, h *harness) {
+		h.loop.Call(func() {
+			first, second := h.describeEffectChange(1), h.describeEffectChange(1)
+			first.OwnerID, second.OwnerID = "first", "second"
+			assert.NoError(t, h.link.SelectPatch(first, 139))
+			assert.NoError(t, h.link.SelectPatch(second, 2))
+		})
+		wait(settleDuration)
+
+		assert.Equal(t, []string{"B0 00 00", "B0 20 01", "C0 27", "B0 00 00", "B0 20 00", "C0 02"}, h.listWrittenHex())
+	})
+}
+
+func TestLateEchoOfAnAlgorithmDoesNotReplaceTheNewerOne(t *testing.T) {
+	runSynced(t, "vs-2480", func(t *testing.T, h *harness) {
+		h.fake.SetBehavior(consoletest.Behavior{EchoDelay: 800 * time.Millisecond})
+		require.NoError(t, h.selectAlgorithm(1, reverbAlgorithm))
+		wait(100 * time.Millisecond)
+		h.fake.SetBehavior(consoletest.Behavior{})
+		require.NoError(t, h.selectAlgorithm(1, chorusAlgorithm))
+		wait(settleDuration)
+
+		assert.Equal(t, chorusAlgorithm, h.getRaw("effects.1.algorithm"))
+	})
+}
+
+func TestParameterWriteFindsAnUnreportedAlgorithmChange(t *testing.T) {
+	runSynced(t, "vs-2480", func(t *testing.T, h *harness) {
+		h.fake.SetRaw("effects.1.algorithm", reverbAlgorithm)
+		h.write("effects.1.params.2", 500)
+		wait(time.Second)
+
+		assert.Equal(t, reverbAlgorithm, h.getRaw("effects.1.algorithm"))
+	})
+}
+
+func TestUnlistedAlgorithmDoesNotHideTheOtherProcessorOfItsBoard(t *testing.T) {
+	runUnplugged(t, "vs-2480", func(t *testing.T, h *harness) {
+		h.fake = consoletest.New("vs-2480", 2)
+		h.fake.StoreBytes(h.fake.Profile.Processors[0].Algorithm.Address, []byte{0, unlistedAlgorithm})
+		h.plug()
+
+		assert.Equal(t, 2, query(h, h.link.CountEffects))
+	})
+}
+
+func TestSyncEndsWhenAnAlgorithmBecomesUnreadableDuringIt(t *testing.T) {
+	runUnplugged(t, "vs-1680", func(t *testing.T, h *harness) {
+		h.fake.SetBehavior(consoletest.Behavior{OnMessage: func(message consoletest.Message) {
+			if request, _ := h.fake.Codec.Decode(message.Message); request.Address == h.fake.Profile.Processors[1].Header.Address {
+				h.fake.MovePanel("effects.1.algorithm", masteringAlgorithm)
+			}
+		}})
+		h.plug()
+
+		assert.Equal(t, console.StateConnected, h.getState())
+	})
+}
+
+func TestAlgorithmWithoutAddressesIsNotSelectedBySysEx(t *testing.T) {
+	runSynced(t, "vs-1680", func(t *testing.T, h *harness) {
+		assert.ErrorIs(t, h.selectAlgorithm(1, masteringAlgorithm), console.ErrUnsupported)
+	})
+}
+
+func TestFloodOfPatchSelectsIsRefused(t *testing.T) {
+	runSynced(t, "vs-2480", func(t *testing.T, h *harness) {
+		var err error
+		for range 100 {
+			err = query(h, func() error { return h.link.SelectPatch(h.describeEffectChange(1), 1) })
+		}
+
+		assert.ErrorIs(t, err, console.ErrQueueFull)
+	})
+}
+
+func TestPatchNameLongerThanItsFieldIsRefused(t *testing.T) {
+	runSynced(t, "vs-2480", func(t *testing.T, h *harness) {
+		err := query(h, func() error { return h.link.WritePatchName(h.describeEffectChange(1), "Fourteen chars") })
+
+		assert.ErrorIs(t, err, console.ErrOutOfRange)
 	})
 }

@@ -18,81 +18,120 @@ type EffectChange struct {
 
 // effectBarrier exists from a change's request until the processor has been read again.
 type effectBarrier struct {
+	// class and ownerID name the queue of the unsent changes. One queue keeps two
+	// clients' bank selects apart, and makes the later change the one that stays.
+	class       Class
+	ownerID     string
 	unsentCount int
-	callbacks   []func(isRead bool)
+	// resend is set while the last selection is an algorithm that has been sent at most once.
+	resend    *algorithmResend
+	callbacks []func(isRead bool)
+}
+
+// algorithmResend is sent if the console still holds the previous algorithm.
+type algorithmResend struct {
+	message  midi.Message
+	previous roland.Value
 }
 
 // SelectAlgorithm writes the algorithm, alone, and resends it once if the console did not take it.
 // It drops the processor's pending writes; its parameters are unknown until they have been read again.
 func (l *Link) SelectAlgorithm(change EffectChange, algorithm int) error {
-	if err := l.checkEffectChange(change.Processor); err != nil {
+	parameter, value := change.Processor.Algorithm, roland.Value{Raw: algorithm}
+	if err := l.checkHeaderWrite(change, parameter, value); err != nil {
 		return err
 	}
-	parameter := change.Processor.Algorithm
-	if parameter == nil || change.Processor.IsAddressUnconfirmed {
+	if l.profile.Effects.Algorithms[algorithm].IsNRPNOnly {
 		return ErrUnsupported
 	}
-	value := roland.Value{Raw: algorithm}
-	if !parameter.Contains(value) {
-		return ErrOutOfRange
-	}
-	messages := []midi.Message{l.codec.EncodeDataSet(parameter.Address, parameter.Encoding.Encode(value))}
+	message := l.codec.EncodeDataSet(parameter.Address, parameter.Encoding.Encode(value))
 	previous, _ := l.GetValue(parameter)
-	firstAttempt := change
-	firstAttempt.Done = func(isRead bool) {
-		if actual, _ := l.GetValue(parameter); isRead && actual != value && actual == previous {
-			l.queueEffectChange(change, messages)
-		} else if change.Done != nil {
-			change.Done(isRead)
-		}
+	barrier := l.queueEffectChange(change, message)
+	barrier.resend = nil
+	if previous != value {
+		barrier.resend = &algorithmResend{message, previous}
 	}
-	l.queueEffectChange(firstAttempt, messages)
 	return nil
 }
 
 // SelectPatch loads a patch, with the same barrier as SelectAlgorithm. patch counts
 // through the banks: presets are 0-299 and user patches 300-499.
 func (l *Link) SelectPatch(change EffectChange, patch int) error {
-	if err := l.checkEffectChange(change.Processor); err != nil {
+	if err := l.checkEffectChange(change); err != nil {
 		return err
 	}
-	l.queueEffectChange(change, midi.EncodePatchSelect(change.Processor.Number, patch/programsPerBank, patch%programsPerBank))
+	barrier := l.queueEffectChange(change, midi.EncodePatchSelect(change.Processor.Number, patch/programsPerBank, patch%programsPerBank)...)
+	barrier.resend = nil
 	return nil
 }
 
-func (l *Link) checkEffectChange(processor *roland.Processor) error {
-	if l.state == StateDisconnected {
-		return ErrDisconnected
+// WritePatchName writes the name that the console shows for the processor. It takes the same
+// barrier as SelectAlgorithm, because a read that finds another name passes for a patch change.
+func (l *Link) WritePatchName(change EffectChange, name string) error {
+	parameter, value := change.Processor.PatchName, roland.Value{Text: name}
+	if err := l.checkHeaderWrite(change, parameter, value); err != nil {
+		return err
 	}
-	if processor.Number > l.CountEffects() {
+	if !roland.IsStorableName(name) {
+		// The excess characters would be stored in the first parameters.
+		return ErrOutOfRange
+	}
+	l.queueEffectChange(change, l.codec.EncodeDataSet(parameter.Address, parameter.Encoding.Encode(value)))
+	return nil
+}
+
+func (l *Link) checkEffectChange(change EffectChange) error {
+	if err := l.checkSendable(change.Class); err != nil {
+		return err
+	}
+	if change.Processor.Number > l.CountEffects() {
 		return ErrUnsupported
 	}
 	return nil
 }
 
-func (l *Link) queueEffectChange(change EffectChange, messages []midi.Message) {
+func (l *Link) checkHeaderWrite(change EffectChange, parameter *roland.Parameter, value roland.Value) error {
+	if err := l.checkEffectChange(change); err != nil {
+		return err
+	}
+	if !l.hasParameter(parameter) || change.Processor.IsAddressUnconfirmed {
+		return ErrUnsupported
+	}
+	if !parameter.Contains(value) {
+		return ErrOutOfRange
+	}
+	return nil
+}
+
+func (l *Link) queueEffectChange(change EffectChange, messages ...midi.Message) *effectBarrier {
 	processor := change.Processor
 	barrier := l.effectBarriers[processor]
 	if barrier == nil {
 		barrier = &effectBarrier{}
 		l.effectBarriers[processor] = barrier
 	}
+	if barrier.unsentCount == 0 {
+		barrier.class, barrier.ownerID = change.Class, change.OwnerID
+	}
 	barrier.unsentCount++
 	if change.Done != nil {
 		barrier.callbacks = append(barrier.callbacks, change.Done)
 	}
 	for index, message := range messages {
-		command := Command{Class: change.Class, OwnerID: change.OwnerID, Message: message}
+		command := Command{Class: barrier.class, OwnerID: barrier.ownerID, Message: message}
 		if index == len(messages)-1 {
-			command.OnSent = func() { l.rereadProcessor(processor, barrier) }
+			command.OnSent = func() {
+				barrier.unsentCount--
+				l.rereadProcessor(processor)
+			}
 		}
 		l.queueCommand(command)
 	}
 	l.observers.notifyChanges(l.forgetParameters(nil, processor.Slots))
+	return barrier
 }
 
-func (l *Link) rereadProcessor(processor *roland.Processor, barrier *effectBarrier) {
-	barrier.unsentCount--
+func (l *Link) rereadProcessor(processor *roland.Processor) {
 	if processor.Header == nil {
 		return
 	}
@@ -117,11 +156,25 @@ func (l *Link) resolveEffectBarriers() {
 		if !isLost && (barrier.unsentCount > 0 || l.needsProcessorSync(processor)) {
 			continue
 		}
+		if l.resendAlgorithm(processor, barrier) {
+			continue
+		}
 		delete(l.effectBarriers, processor)
 		for _, callback := range barrier.callbacks {
 			callback(!isLost && l.GetAlgorithm(processor) != nil)
 		}
 	}
+}
+
+// resendAlgorithm reports whether it queued the barrier's algorithm again.
+func (l *Link) resendAlgorithm(processor *roland.Processor, barrier *effectBarrier) bool {
+	resend := barrier.resend
+	if actual, isKnown := l.GetValue(processor.Algorithm); resend == nil || !isKnown || actual != resend.previous {
+		return false
+	}
+	barrier.resend = nil
+	l.queueEffectChange(EffectChange{Processor: processor, Class: barrier.class, OwnerID: barrier.ownerID}, resend.message)
+	return true
 }
 
 func (l *Link) needsProcessorSync(processor *roland.Processor) bool {

@@ -20,6 +20,7 @@ const (
 type unverifiedWrite struct {
 	class   Class
 	ownerID string
+	rank    rank
 	// earlierValues are those that the console would hold if the last writes were lost.
 	earlierValues []roland.Value
 	isResend      bool
@@ -63,7 +64,8 @@ func (l *Link) listAdjacentWrites(head *item) []*item {
 	canJoin := func(index, first, last int) bool {
 		queued := l.pending[parameters[index]]
 		return queued != nil && queued.isResend == head.isResend && queued.isAtomic == head.isAtomic &&
-			queued.rank <= head.rank && !l.getItemReadyTime(queued).After(horizon) &&
+			queued.rank == l.scheduler.queues[queued.class].getLowestRank(queued.ownerID) &&
+			!l.getItemReadyTime(queued).After(horizon) &&
 			parameters[last].EndAddress()-parameters[first].Address <= maxDataSetSize
 	}
 	for first > 0 && parameters[first-1].EndAddress() == parameters[first].Address && canJoin(first-1, first-1, last) {
@@ -91,9 +93,13 @@ func (l *Link) markSent(queued *item) []byte {
 		if earlier := l.unverified[parameter]; earlier != nil {
 			earlierValues = earlier.earlierValues[max(0, len(earlier.earlierValues)-maxEarlierValues+1):]
 		}
-		l.unverified[parameter] = &unverifiedWrite{queued.class, queued.ownerID, append(earlierValues, queued.previous), queued.isResend, queued.isAtomic}
+		l.unverified[parameter] = &unverifiedWrite{queued.class, queued.ownerID, queued.rank, append(earlierValues, queued.previous), queued.isResend, queued.isAtomic}
 		l.scheduleRead(parameter.Block, readBackDelay)
 		l.schedulePartnerReads(parameter)
+		if parameter.Category == roland.CategoryEffect {
+			// The panel may have changed the algorithm, and with it the slot's meaning, without reporting it.
+			l.scheduleRead(l.profile.Processors[parameter.Number-1].Header, readBackDelay)
+		}
 	}
 	return parameter.Encoding.Encode(current.value)
 }
@@ -102,10 +108,10 @@ func (l *Link) expireRecentWrites(now time.Time) {
 	l.recentWrites = slices.DeleteFunc(l.recentWrites, func(write recentWrite) bool { return now.Sub(write.sentAt) > echoWindow })
 }
 
-// consumeEcho reports whether write equals one of the last second, and forgets that one.
-func (l *Link) consumeEcho(write Write) bool {
+// consumeEcho reports whether isMatch accepts a write of the last second, and forgets that one.
+func (l *Link) consumeEcho(isMatch func(sent Write) bool) bool {
 	l.expireRecentWrites(time.Now())
-	index := slices.IndexFunc(l.recentWrites, func(recent recentWrite) bool { return recent.Write == write })
+	index := slices.IndexFunc(l.recentWrites, func(recent recentWrite) bool { return isMatch(recent.Write) })
 	if index >= 0 {
 		l.recentWrites = slices.Delete(l.recentWrites, index, index+1)
 	}

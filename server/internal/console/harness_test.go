@@ -145,3 +145,19 @@ func (h *harness) loseWrites(count int) {
 		return isLost
 	}})
 }
+
+// ignoreRequests makes the console ignore each RQ1 that isIgnored accepts.
+func (h *harness) ignoreRequests(isIgnored func(block *roland.Block, size int) bool) {
+	h.fake.SetBehavior(consoletest.Behavior{IsLost: func(message consoletest.Message) bool {
+		request, _ := h.fake.Codec.Decode(message.Message)
+		return request.IsRequest && isIgnored(h.fake.Profile.FindBlock(request.Address), roland.EncodingU28.Decode(request.Data).Raw)
+	}})
+}
+
+// listWrittenHex returns listWrites as the charts print them.
+func (h *harness) listWrittenHex() (sent []string) {
+	for _, message := range h.listWrites() {
+		sent = append(sent, message.Hex())
+	}
+	return sent
+}

@@ -20,6 +20,7 @@ var (
 	ErrNotRead      = errors.New("the parameter has not been read from the console")
 	ErrUnsupported  = errors.New("the console does not accept this parameter")
 	ErrOutOfRange   = errors.New("the value is out of range")
+	ErrQueueFull    = errors.New("too many commands are waiting for the console")
 )
 
 // State says whether the console answers.

@@ -12,7 +12,7 @@ func (l *Link) schedulePartnerReads(parameter *roland.Parameter) {
 	channelID := parameter.InstancePath
 	if l.IsOn(channelID+".consoleLink") || l.IsOn(channelID+".consoleFaderLink") {
 		partnerID := fmt.Sprintf("%s.%d", parameter.Section(), roland.GetPartnerNumber(parameter.Number))
-		l.scheduleRead(l.FindParameter(partnerID+".fader").Block, readBackDelay)
+		l.schedulePartnerRead(l.FindParameter(partnerID + ".fader").Block)
 	}
 	group := l.GetText(channelID + ".consoleGroup")
 	if group == "" || group == "off" {
@@ -20,7 +20,14 @@ func (l *Link) schedulePartnerReads(parameter *roland.Parameter) {
 	}
 	for _, block := range l.profile.Blocks {
 		if block != parameter.Block && block.Role == roland.RoleMixer && l.GetText(block.ID+".consoleGroup") == group {
-			l.scheduleRead(block, readBackDelay)
+			l.schedulePartnerRead(block)
 		}
+	}
+}
+
+// schedulePartnerRead leaves a block to the sync in progress, which a moving fader must not postpone.
+func (l *Link) schedulePartnerRead(block *roland.Block) {
+	if !l.blocks[block.Index].needsSync {
+		l.scheduleRead(block, readBackDelay)
 	}
 }

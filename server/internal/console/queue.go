@@ -81,10 +81,7 @@ func (q *classQueue) endTurn(ownerID string) {
 // findNext returns the first ready item of the lowest rank, of the first owner that has one.
 func (q *classQueue) findNext(isReady func(*item) bool) *item {
 	for _, ownerID := range q.ownerIDs {
-		lowestRank := rankLouder
-		for _, candidate := range q.items[ownerID] {
-			lowestRank = min(lowestRank, candidate.rank)
-		}
+		lowestRank := q.getLowestRank(ownerID)
 		for _, candidate := range q.items[ownerID] {
 			if candidate.rank == lowestRank && isReady(candidate) {
 				return candidate
@@ -92,6 +89,14 @@ func (q *classQueue) findNext(isReady func(*item) bool) *item {
 		}
 	}
 	return nil
+}
+
+func (q *classQueue) getLowestRank(ownerID string) rank {
+	lowestRank := rankLouder
+	for _, candidate := range q.items[ownerID] {
+		lowestRank = min(lowestRank, candidate.rank)
+	}
+	return lowestRank
 }
 
 func deleteElement[T comparable](elements []T, element T) []T {

@@ -51,10 +51,13 @@ func (l *Link) chooseReadSlot(now time.Time) (slot, bool) {
 			return l.takeRequest(next)
 		}}, true
 	}
-	if block := l.findReadBackBlock(now); block != nil {
+	// A sync polls only to tell a block that the console ignores from a console that is gone.
+	isPollDue := (l.state == StateConnected || l.liveness.unansweredCount > 0) && !now.Before(l.reader.nextPollAt)
+	isPollOverdue := isPollDue && now.Sub(l.reader.nextPollAt) >= pollInterval
+	if block := l.findReadBackBlock(now); block != nil && (!isPollOverdue || l.isBlockAwaited(block)) {
 		return slot{take: func() []byte { return l.takeBlockRequest(block, false) }}, true
 	}
-	if l.state == StateConnected && !now.Before(l.reader.nextPollAt) {
+	if isPollDue {
 		return slot{take: l.takePoll}, true
 	}
 	if block := l.findSyncBlock(); block != nil {
@@ -176,7 +179,11 @@ func (l *Link) takeBlockRequest(block *roland.Block, isRotation bool) []byte {
 	if l.profile.RetryReadSize > 0 && state.failedCount%2 == 1 {
 		requestSize = l.profile.RetryReadSize
 	}
-	return l.takeRequest(&request{address: block.Address, size: requestSize, done: func(data []byte) {
+	var extraTimeout time.Duration
+	if state.needsSync && state.failedCount > 0 && !l.mayBeAbsent(block) {
+		extraTimeout = replyTimeout
+	}
+	return l.takeRequest(&request{address: block.Address, size: requestSize, extraTimeout: extraTimeout, done: func(data []byte) {
 		switch {
 		case l.state == StateDisconnected:
 		case data == nil:

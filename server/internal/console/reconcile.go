@@ -4,7 +4,6 @@ import (
 	"fmt"
 	"slices"
 
-	"longthrow/server/internal/midi"
 	"longthrow/server/internal/roland"
 )
 
@@ -27,11 +26,24 @@ func decodeReadings(block *roland.Block, address roland.Address, data []byte) []
 	return readings
 }
 
-// receiveLateReply takes a reply that came after its timeout, which must not pass for a panel move.
-func (l *Link) receiveLateReply(block *roland.Block, data []byte) {
-	if l.blocks[block.Index].requestSequence != 0 {
+// receiveUnawaitedData handles a DT1 that is not the outstanding request's reply. A reply that
+// came after its timeout, whole or in packets, holds old values and must not pass for a panel move.
+func (l *Link) receiveUnawaitedData(block *roland.Block, address roland.Address, data []byte) {
+	readings := decodeReadings(block, address, data)
+	endsBlock := address+roland.Address(len(data)) == block.Address+roland.Address(l.getReadSize(block))
+	mayBeReply := len(data) > maxDataSetSize || endsBlock && len(readings) > 1
+	switch {
+	case endsBlock && address == block.Address && l.blocks[block.Index].requestSequence != 0:
 		l.liveness.recordReply()
 		l.receiveBlock(block, data, false)
+	case block.Role == roland.RoleEffectHeader:
+		l.receiveUnawaitedHeader(l.profile.Processors[block.Number-1], readings)
+	case mayBeReply || block.Role == roland.RoleSong:
+		if slices.ContainsFunc(readings, l.isDifferent) {
+			l.scheduleRead(block, readBackDelay)
+		}
+	case l.isBlockEnabled(block):
+		l.receivePanelMoves(block, readings)
 	}
 }
 
@@ -47,26 +59,34 @@ func (l *Link) receiveBlock(block *roland.Block, data []byte, isRotation bool) {
 	if isRotation {
 		l.detectPanelRecall(block, readings, requestSequence)
 	}
-	if block.Role == roland.RoleSong && l.state == StateConnected && slices.ContainsFunc(readings, l.isDifferent) {
+	if block.Role == roland.RoleSong && l.isAnotherSong(readings) {
 		l.startSync(Event{Reason: ReasonSongChange})
 		requestSequence = l.nextSequence()
 	}
 	var changes []Change
-	isComplete := true
+	isOutdated, isComplete := false, true
 	for _, read := range readings {
-		if l.entries[read.Parameter.Index].sequence > requestSequence {
-			isComplete = false
+		if current := l.entries[read.Parameter.Index]; current.sequence > requestSequence {
+			isOutdated, isComplete = true, isComplete && current.isRead
 			continue
 		}
 		changes = l.reconcileReading(changes, read)
 	}
-	if !isComplete && state.readAt.IsZero() {
-		l.scheduleRead(block, 0)
+	if isOutdated && state.readAt.IsZero() {
+		l.scheduleRead(block, readBackDelay)
 	}
-	l.publishConsoleChanges(block, changes)
+	if block.Role == roland.RoleEffectHeader {
+		changes = l.followEffectHeader(l.profile.Processors[block.Number-1], changes)
+	}
+	l.observers.notifyChanges(changes)
 	if isComplete {
 		l.finishBlockSync(block)
 	}
+}
+
+// isAnotherSong also holds during a sync that kept the values, because another song first looks like a scene recall.
+func (l *Link) isAnotherSong(readings []reading) bool {
+	return slices.ContainsFunc(readings, func(read reading) bool { return l.entries[read.Parameter.Index].isRead && l.isDifferent(read) })
 }
 
 func (l *Link) isDifferent(read reading) bool {
@@ -88,7 +108,7 @@ func (l *Link) reconcileReading(changes []Change, read reading) []Change {
 	if sent != nil && read.Value != current.value {
 		if !sent.isResend && (!read.isInRange || slices.Contains(sent.earlierValues, read.Value)) {
 			l.addPending(&item{
-				class: sent.class, ownerID: sent.ownerID, parameter: parameter,
+				class: sent.class, ownerID: sent.ownerID, rank: sent.rank, parameter: parameter,
 				previous: read.Value, wasKnown: read.isInRange, isResend: true, isAtomic: sent.isAtomic,
 			})
 			return changes
@@ -97,61 +117,4 @@ func (l *Link) reconcileReading(changes []Change, read reading) []Change {
 		l.observers.notifyProblem("write_rejected", fmt.Sprintf("write %s = %d: the console holds %d", parameter.Path, current.value.Raw, read.Value.Raw))
 	}
 	return l.appendChange(changes, parameter, read.Value, read.isInRange, SourceRead)
-}
-
-func (l *Link) receivePanelData(block *roland.Block, address roland.Address, data []byte) {
-	if block.Role == roland.RoleSong {
-		l.scheduleRead(block, 0)
-		return
-	}
-	if l.profile.IsMapUnconfirmed && !l.isBlockEnabled(block) {
-		return
-	}
-	var changes []Change
-	for _, read := range decodeReadings(block, address, data) {
-		if !read.isInRange || l.consumeEcho(read.Write) {
-			l.scheduleRead(block, readBackDelay)
-			continue
-		}
-		changes = l.applyPanelMove(changes, read.Write)
-		l.schedulePartnerReads(read.Parameter)
-	}
-	l.publishConsoleChanges(block, changes)
-}
-
-func (l *Link) receiveControlChange(message midi.Message) {
-	parameters := l.profile.FindByController(roland.Controller{Channel: message.Channel(), Number: int(message[1])})
-	var moves []Write
-	for _, parameter := range parameters {
-		value, isInRange := parameter.Decode(message[2:])
-		if !isInRange || l.consumeEcho(Write{parameter, value}) {
-			return
-		}
-		moves = append(moves, Write{parameter, value})
-	}
-	var changes []Change
-	for _, move := range moves {
-		changes = l.applyPanelMove(changes, move)
-	}
-	l.observers.notifyChanges(changes)
-}
-
-func (l *Link) applyPanelMove(changes []Change, move Write) []Change {
-	parameter := move.Parameter
-	l.dropPending(parameter)
-	if l.unverified[parameter] != nil {
-		// The block stays due for its read-back, which shows whether the write crossed the move.
-		delete(l.unverified, parameter)
-		l.failWaiters(parameter)
-	}
-	current := &l.entries[parameter.Index]
-	current.isRead, current.sequence = true, l.nextSequence()
-	return l.appendChange(changes, parameter, move.Value, true, SourcePanel)
-}
-
-func (l *Link) publishConsoleChanges(block *roland.Block, changes []Change) {
-	if block.Role == roland.RoleEffectHeader {
-		changes = l.followEffectHeader(l.profile.Processors[block.Number-1], changes)
-	}
-	l.observers.notifyChanges(changes)
 }

@@ -16,6 +16,8 @@ const (
 type request struct {
 	address roland.Address
 	size    int
+	// extraTimeout lengthens a retry, for a console that answers slowly.
+	extraTimeout time.Duration
 	// done receives the data, or nil when no whole reply came.
 	done func(data []byte)
 
@@ -58,7 +60,7 @@ func (l *Link) takeRequest(sent *request) []byte {
 }
 
 func (r *request) extendDeadline() {
-	r.deadline = time.Now().Add(replyTimeout + getWireTime(r.size+replyFramingSize))
+	r.deadline = time.Now().Add(replyTimeout + r.extraTimeout + getWireTime(r.size+replyFramingSize))
 }
 
 // acceptReply reports whether the DT1 is the outstanding request's reply or its next
@@ -112,12 +114,7 @@ func (l *Link) receiveDataSet(address roland.Address, data []byte) {
 		}
 		return
 	}
-	block := l.profile.FindBlock(address)
-	switch {
-	case block == nil:
-	case address == block.Address && len(data) == l.getReadSize(block) && len(data) > maxDataSetSize:
-		l.receiveLateReply(block, data)
-	default:
-		l.receivePanelData(block, address, data)
+	if block := l.profile.FindBlock(address); block != nil {
+		l.receiveUnawaitedData(block, address, data)
 	}
 }

@@ -16,7 +16,7 @@ const searchInterval = 400 * time.Millisecond
 type search struct {
 	startedAt     time.Time
 	nextRequestAt time.Time
-	// requestIndex is 0 for the identity request, and from 1 for the model's IDs.
+	// requestIndex is 0 for the identity request, and from 1 for the probes.
 	requestIndex       int
 	identifiedModel    *roland.Model
 	identifiedDeviceID byte
@@ -63,14 +63,17 @@ func (l *Link) listProbeCodecs() []roland.Codec {
 
 func (l *Link) takeSearchRequest() []byte {
 	l.search.nextRequestAt = time.Now().Add(searchInterval)
-	codecs := l.listProbeCodecs()
-	index := l.search.requestIndex % (len(codecs) + 1)
-	l.search.requestIndex = index + 1
-	if index == 0 {
-		return midi.EncodeIdentityRequest()
+	requests := []midi.Message{midi.EncodeIdentityRequest()}
+	for _, codec := range l.listProbeCodecs() {
+		model := l.GetExpectedModel()
+		requests = append(requests, codec.EncodeDataRequest(model.Probe.Address, model.Probe.Size))
+		if model.RetryReadSize > 0 {
+			requests = append(requests, codec.EncodeDataRequest(model.Probe.Address, model.RetryReadSize))
+		}
 	}
-	probe := l.GetExpectedModel().Probe
-	return codecs[index-1].EncodeDataRequest(probe.Address, probe.Size)
+	index := l.search.requestIndex % len(requests)
+	l.search.requestIndex = index + 1
+	return requests[index]
 }
 
 func (l *Link) receiveIdentity(identity midi.Identity) {
@@ -79,8 +82,10 @@ func (l *Link) receiveIdentity(identity midi.Identity) {
 		model = roland.FindModelByFamilyCode(identity.FamilyCode)
 	}
 	if l.state != StateDisconnected {
-		isSameConsole := model == l.search.identifiedModel && identity.DeviceID == l.codec.DeviceID
-		if isSameConsole || model == nil || l.search.identifiedModel == nil {
+		if model == nil || l.search.identifiedModel == nil {
+			return
+		}
+		if model == l.search.identifiedModel && identity.DeviceID == l.search.identifiedDeviceID {
 			l.confirmIdentity()
 			return
 		}

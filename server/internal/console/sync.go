@@ -35,9 +35,12 @@ func (l *Link) GetSongKey() string {
 func (l *Link) startSync(event Event) {
 	event.Kind = EventSyncStarted
 	l.unreported = unreportedChanges{}
-	l.reader.syncReason = event.Reason
-	l.state = StateSyncing
 	isConsoleReplaced := event.Reason != ReasonOwnerRequest && event.Reason != ReasonPanelRecall
+	if isConsoleReplaced || l.state != StateSyncing {
+		l.reader.syncReason = event.Reason
+	}
+	l.state = StateSyncing
+	l.reader.nextPollAt = time.Now().Add(pollInterval)
 	if isConsoleReplaced {
 		l.dropWrites()
 	}
@@ -60,6 +63,9 @@ func (l *Link) dropWrites() {
 	}
 	clear(l.unverified)
 	l.recentWrites = nil
+	for _, barrier := range l.effectBarriers {
+		barrier.resend = nil
+	}
 }
 
 // invalidateValues makes each value unwritable until it has been read, and unknown if it cannot be.
@@ -99,14 +105,13 @@ func (l *Link) findSyncBlock() *roland.Block {
 }
 
 func (l *Link) finishBlockSync(block *roland.Block) {
-	if !l.blocks[block.Index].needsSync {
-		return
-	}
-	l.blocks[block.Index].needsSync = false
 	if block.Role == roland.RoleEffectHeader {
 		l.skipUnreadableEffectBlocks(l.profile.Processors[block.Number-1])
 	}
-	l.observers.notifyEvent(Event{Kind: EventProgressed})
+	if state := &l.blocks[block.Index]; state.needsSync {
+		state.needsSync = false
+		l.observers.notifyEvent(Event{Kind: EventProgressed})
+	}
 	l.finishSyncIfComplete()
 }
 

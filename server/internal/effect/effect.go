@@ -71,6 +71,8 @@ func (s *Service) findRestriction(processorNumber int, algorithm *roland.Algorit
 		return "oddProcessorOnly"
 	case algorithm.IsLowSampleRateOnly && slices.Contains(highSampleRates, s.hub.Console.GetText("song.sampleRate")):
 		return "sampleRate"
+	case algorithm.IsNRPNOnly:
+		return "presetOnly"
 	default:
 		return ""
 	}

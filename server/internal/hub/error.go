@@ -24,6 +24,7 @@ const (
 	CodeNotFound             = "not_found"
 	CodeLimitReached         = "limit_reached"
 	CodeStorageFailed        = "storage_failed"
+	codeRateLimited          = "rate_limited"
 	CodeInternalError        = "internal_error"
 )
 
@@ -120,6 +121,8 @@ func ConvertError(err error) *Error {
 		code = CodeNotReady
 	case errors.Is(err, console.ErrUnsupported):
 		code = CodeUnsupported
+	case errors.Is(err, console.ErrQueueFull):
+		code = codeRateLimited
 	case errors.Is(err, console.ErrOutOfRange):
 		code = CodeInvalidRequest
 	}

@@ -13,7 +13,7 @@ type Respond func(result any, err error)
 func HandleQueued[Payload any](h *Hub, queue *eventloop.Queue, event, action string, handle func(*Request, Payload, Respond) error) {
 	HandleAsync(h, event, action, Engineer, func(request *Request, payload Payload) error {
 		if queue.Len() >= maxQueuedRequests {
-			return NewError("rate_limited", "%d requests are already waiting", maxQueuedRequests)
+			return NewError(codeRateLimited, "%d requests are already waiting", maxQueuedRequests)
 		}
 		queue.Add(func(finish func()) {
 			respond := func(result any, err error) {

@@ -24,7 +24,7 @@ const (
 const (
 	transmitInterval = 5 * time.Second
 	transmitPath     = "settings.sysExTransmit"
-	// defaultModelID is addressed while no console has identified itself.
+	// defaultModelID is addressed until a console that the bridge can set up has answered.
 	defaultModelID = "vs-2480"
 	ownerID        = "setup"
 )
@@ -64,6 +64,7 @@ func (s *Service) FixSettings(consents []string) error {
 			return err
 		}
 		s.storeConsents(consents)
+		s.isReapplying = s.hub.Console.State() == console.StateSyncing
 		return nil
 	})
 }
@@ -91,6 +92,9 @@ func (s *Service) getModel() *roland.Model {
 	if model := s.hub.Console.GetExpectedModel(); model != nil {
 		return model
 	}
+	if last := s.hub.Console.Profile(); last != nil && last.HasFeature("consoleSetup") {
+		return last.Model
+	}
 	return roland.FindModel(defaultModelID)
 }
 
@@ -98,7 +102,7 @@ func (s *Service) listSettings() []SettingStatus {
 	statuses := []SettingStatus{}
 	for _, setting := range s.getModel().ListSettings() {
 		status := SettingStatus{ID: setting.ID, Name: setting.Name, MenuPath: setting.MenuPath, RequiredLabel: setting.Required, Consent: setting.Consent}
-		if s.hub.Console.CheckWritable(s.hub.Console.FindParameter(setting.Path)) == nil {
+		if s.isWritable(setting) {
 			status.CurrentLabel = s.hub.Console.GetText(setting.Path)
 		}
 		switch {
@@ -116,13 +120,18 @@ func (s *Service) listSettings() []SettingStatus {
 	return statuses
 }
 
+func (s *Service) isWritable(setting roland.Setting) bool {
+	return s.hub.Console.CheckWritable(s.hub.Console.FindParameter(setting.Path)) == nil
+}
+
+// writeSettings leaves out the settings that the console has not reported yet.
 func (s *Service) writeSettings(consents []string) error {
 	if s.hub.Console.State() == console.StateDisconnected {
 		return console.ErrDisconnected
 	}
 	batch := console.Batch{Class: console.ClassEngineer, OwnerID: ownerID}
 	for _, setting := range s.getModel().ListSettings() {
-		if slices.Contains(consents, setting.Consent) {
+		if slices.Contains(consents, setting.Consent) && s.isWritable(setting) {
 			write, err := s.hub.BuildWrite(setting.Path, setting.Required)
 			if err != nil {
 				return err
@@ -133,9 +142,21 @@ func (s *Service) writeSettings(consents []string) error {
 	return s.hub.Console.Write(batch)
 }
 
-func (s *Service) reapplySettings() {
-	if err := s.writeSettings(s.listConsents()); err != nil {
-		slog.Warn("reapply console settings", "error", err)
+// followSync reapplies each consented setting as soon as it has been read, because
+// the console may not answer for its mixer until MIXER CONTROL TYPE is right.
+func (s *Service) followSync(event console.Event) {
+	switch event.Kind {
+	case console.EventSyncStarted:
+		s.isReapplying = s.isReapplying || event.Reason == console.ReasonConnect || event.Reason == console.ReasonSongChange
+	case console.EventSynced, console.EventLost:
+		s.isReapplying = false
+	case console.EventProgressed:
+		if !s.isReapplying {
+			return
+		}
+		if err := s.writeSettings(s.listConsents()); err != nil {
+			slog.Warn("reapply console settings", "error", err)
+		}
 	}
 }
 

@@ -30,6 +30,8 @@ var ErrInvalidArgument = errors.New("invalid argument")
 type Service struct {
 	hub           *hub.Hub
 	transmitTimer *eventloop.Timer
+	// isReapplying is set during the sync that follows a reconnect or another song.
+	isReapplying bool
 }
 
 // Status is the console's part of the owner's status.
@@ -64,11 +66,7 @@ func New(h *hub.Hub) *Service {
 	service.transmitTimer = h.Loop.NewTimer(service.repeatTransmitSetting)
 	service.transmitTimer.Reset(transmitInterval)
 	service.applyOverrides()
-	h.Console.ObserveEvents(func(event console.Event) {
-		if event.Kind == console.EventSynced {
-			service.reapplySettings()
-		}
-	})
+	h.Console.ObserveEvents(service.followSync)
 	return service
 }
 

@@ -9,6 +9,7 @@ import (
 
 	"longthrow/server/internal/bridge/bridgetest"
 	"longthrow/server/internal/console/consoletest"
+	"longthrow/server/internal/roland"
 	"longthrow/server/internal/setup"
 )
 
@@ -108,5 +109,44 @@ func TestFullEffectCountNeedsConfirmationOnce(t *testing.T) {
 func TestUnknownModelOverrideIsRefused(t *testing.T) {
 	bridgetest.Run(t, bridgetest.Options{}, func(t *testing.T, harness *bridgetest.Harness) {
 		assert.ErrorIs(t, harness.Setup.SetModelOverride("vs-9999"), setup.ErrInvalidArgument)
+	})
+}
+
+func TestConsentedSettingIsReappliedBeforeTheMixerThatDependsOnItIsRead(t *testing.T) {
+	bridgetest.Run(t, bridgetest.Options{}, func(t *testing.T, harness *bridgetest.Harness) {
+		fake := harness.Console
+		require.NoError(t, harness.Setup.FixSettings([]string{"midi"}))
+		setWrongSettings(fake)
+		fake.SetBehavior(consoletest.Behavior{IsLost: func(message consoletest.Message) bool {
+			request, _ := fake.Codec.Decode(message.Message)
+			return request.IsRequest && fake.Profile.FindBlock(request.Address).Role == roland.RoleMixer && fake.GetView("settings.mixerControlType") != "Excl"
+		}})
+
+		harness.Replug()
+
+		assert.EqualValues(t, "connected", harness.Setup.GetStatus().LinkState)
+	})
+}
+
+func TestOwnersResyncChangesNoSetting(t *testing.T) {
+	bridgetest.Run(t, bridgetest.Options{}, func(t *testing.T, harness *bridgetest.Harness) {
+		require.NoError(t, harness.Setup.FixSettings([]string{"transport"}))
+		setWrongSettings(harness.Console)
+
+		require.NoError(t, harness.Setup.Resync())
+		bridgetest.Wait(10 * time.Second)
+
+		assert.Empty(t, harness.Console.ListWrittenPaths())
+	})
+}
+
+func TestTransmitSettingAddressesTheModelThatFellSilent(t *testing.T) {
+	bridgetest.Run(t, bridgetest.Options{ModelID: "vs-2400cd"}, func(t *testing.T, harness *bridgetest.Harness) {
+		require.NoError(t, harness.Setup.FixSettings([]string{"midi"}))
+
+		harness.Console.SetBehavior(consoletest.Behavior{IsSilent: true})
+		bridgetest.Wait(15 * time.Second)
+
+		assert.Contains(t, listWrites(harness), "F0 41 7F 00 61 12 02 04 00 05 01 74 F7")
 	})
 }

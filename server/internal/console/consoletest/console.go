@@ -41,6 +41,8 @@ type Behavior struct {
 	EchoDelay time.Duration
 	// ReplyDelay is added before each reply.
 	ReplyDelay time.Duration
+	// PacketSize, unless 0, splits a reply into DT1 messages of at most that many data bytes.
+	PacketSize int
 	// IsLost, unless nil, says whether a message toward the console is lost on the cable.
 	IsLost func(Message) bool
 	// OnMessage, unless nil, sees each message after the console has acted on it.
@@ -196,7 +198,7 @@ func (c *Console) receive(frame midi.Message) {
 	case midi.IsIdentityRequest(frame):
 		reply = ParseHex("F0 7E 10 06 02 41" + c.Profile.FamilyCodes[0] + "00 00 00 00 00 00 F7")
 	case exclusive.IsRequest:
-		reply = c.buildReply(exclusive)
+		reply = c.buildReply(exclusive, behavior.PacketSize)
 	case err == nil:
 		c.StoreBytes(exclusive.Address, exclusive.Data)
 		if behavior.EchoDelay > 0 {

@@ -1,6 +1,8 @@
 package consoletest
 
 import (
+	"cmp"
+	"slices"
 	"strings"
 
 	"longthrow/server/internal/midi"
@@ -134,13 +136,19 @@ func (c *Console) decodeWrites(frame midi.Message, exclusive roland.Exclusive) [
 	return writes
 }
 
-func (c *Console) buildReply(request roland.Exclusive) []byte {
+func (c *Console) buildReply(request roland.Exclusive, packetSize int) []byte {
 	block := c.Profile.FindBlock(request.Address)
 	if block != nil && strings.HasPrefix(block.ID, "effects.") && block.Number > c.effectCount {
 		return nil
 	}
 	size := roland.EncodingU28.Decode(request.Data).Raw
-	return c.Codec.EncodeDataSet(request.Address, c.LoadBytes(request.Address, size))
+	var reply []byte
+	address := request.Address
+	for packet := range slices.Chunk(c.LoadBytes(address, size), cmp.Or(packetSize, size)) {
+		reply = append(reply, c.Codec.EncodeDataSet(address, packet)...)
+		address += roland.Address(len(packet))
+	}
+	return reply
 }
 
 // loadDefaults sets faders to 0 dB, sends to silence, patches to off, the required
