@@ -17,8 +17,9 @@ const MaxCount = 1000
 const (
 	maxQueuedOperations = 32
 	maxReadAttempts     = 3
-	// nameNotifyInterval limits how often observers hear of the names that are being read.
-	nameNotifyInterval = time.Second
+	// While names are read, observers hear of them after notifyIntervalPerMarker for each
+	// marker in the list, because clients then fetch the whole list.
+	notifyIntervalPerMarker = 10 * time.Millisecond
 )
 
 // Marker is one of the console's markers.

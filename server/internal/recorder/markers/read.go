@@ -39,7 +39,7 @@ func (l *List) countRead(err error) {
 	} else {
 		l.failedCount++
 	}
-	if l.Status() != ReadingNames || time.Since(l.lastNotifiedAt) >= nameNotifyInterval {
+	if l.Status() != ReadingNames || time.Since(l.lastNotifiedAt) >= time.Duration(len(l.markers))*notifyIntervalPerMarker {
 		l.lastNotifiedAt = time.Now()
 		l.notify()
 	}

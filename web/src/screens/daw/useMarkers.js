@@ -1,4 +1,4 @@
-import {useEffect, useMemo, useState} from 'react';
+import {startTransition, useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import useValues from '../../hooks/useValues';
 import {emitEvent} from '../../store/session';
@@ -27,7 +27,8 @@ export default function useMarkers() {
   // Responses keep the order of their requests, so the last one is the newest.
   useEffect(() => {
     emitEvent('transport', {action: 'listMarkers'}).then(
-      result => result.markers && setMarkers(result.markers),
+      result =>
+        result.markers && startTransition(() => setMarkers(result.markers)),
     );
   }, [revision, snapshotCount]);
 

@@ -5,6 +5,8 @@ import {convertToTime, convertToX, MARGIN_PX, placeView} from './geometry';
 
 const STORAGE_KEY = 'daw.view';
 const DEFAULT_SPAN_SECONDS = 225;
+/** A narrow timeline starts with less time in view, so that a region can be dragged. */
+const MIN_DEFAULT_PIXELS_PER_SECOND = 2.5;
 const ZOOM_FACTOR = 2;
 /** After the user moves the view, the playhead leaves it alone for this long. */
 const FOLLOW_DELAY_MS = 4000;
@@ -36,9 +38,13 @@ function getSpan({startSeconds, pixelsPerSecond, width}) {
   return [startSeconds, (width - MARGIN_PX) / pixelsPerSecond];
 }
 
-function readStoredSpan() {
+function readStoredSpan(width) {
   const span = readStoredItem(STORAGE_KEY)?.split(' ').map(Number);
-  return span?.[0] >= 0 && span[1] > 0 ? span : [0, DEFAULT_SPAN_SECONDS];
+  const defaultSeconds = Math.min(
+    DEFAULT_SPAN_SECONDS,
+    width / MIN_DEFAULT_PIXELS_PER_SECOND,
+  );
+  return span?.[0] >= 0 && span[1] > 0 ? span : [0, defaultSeconds];
 }
 
 /** Stores the visible times for the next page load. */
@@ -50,7 +56,8 @@ export function storeView() {
 
 /** Keeps the visible times at a new width; the first width restores the stored ones. */
 export function resizeView(width) {
-  const span = getState().width > 0 ? getSpan(getState()) : readStoredSpan();
+  const span =
+    getState().width > 0 ? getSpan(getState()) : readStoredSpan(width);
   setState({width});
   showSpan(...span);
 }

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import useCanWrite from '../../../hooks/useCanWrite';
 import useValues from '../../../hooks/useValues';
 import classNames from '../../../utils/classNames';
 import TimeCode from '../TimeCode';
@@ -33,7 +34,8 @@ function ArmedSummary({hint}) {
 export default function TimeDisplay({canMove, onGoTo}) {
   const {t} = useTranslation('daw');
   const [state, frameRate, isPositionKnown] = useValues(PATHS);
-  const stateText = t(`states.${state}`);
+  // A console that is out of reach may well be recording.
+  const stateText = t(`states.${useCanWrite() ? state : 'unknown'}`);
 
   return (
     <div className={styles.display}>
