@@ -45,7 +45,7 @@ func (h *harness) takeRandomAction(random *rand.Rand) {
 	processor := profile.Processors[random.IntN(2)]
 	change := console.EffectChange{Processor: processor, Class: console.ClassEngineer + console.Class(random.IntN(3))}
 	paths := []string{"master.pan", "tracks.1.pan", "tracks.2.pan", "effects.1.params.2", "effects.2.params.3"}
-	path, raw, algorithm := paths[random.IntN(len(paths))], 1+random.IntN(3), random.IntN(36)
+	path, raw, algorithm := paths[random.IntN(len(paths))], 1+random.IntN(3), random.IntN(masteringAlgorithm)
 	switch action := random.IntN(100); {
 	case action < 6:
 		h.fake.SetBehavior(buildRandomBehavior(random))
