@@ -199,3 +199,19 @@ func TestPatchNameLongerThanItsFieldIsRefused(t *testing.T) {
 		assert.ErrorIs(t, err, console.ErrOutOfRange)
 	})
 }
+
+func TestAnotherSongDropsAnUnsentPatchSelect(t *testing.T) {
+	runSynced(t, "vs-2480", func(t *testing.T, h *harness) {
+		results := make(chan bool, 1)
+		h.loop.Call(func() {
+			change := h.describeEffectChange(1)
+			change.Done = func(isRead bool) { results <- isRead }
+			assert.NoError(t, h.link.SelectPatch(change, 139))
+			assert.NoError(t, h.link.Resync(console.ReasonSongChange))
+		})
+		wait(syncDuration)
+
+		assert.Empty(t, h.listWrites())
+		assert.False(t, <-results)
+	})
+}

@@ -5,7 +5,10 @@ import (
 	"longthrow/server/internal/roland"
 )
 
-const programsPerBank = 100
+const (
+	programsPerBank = 100
+	effectChangeTag = "effectChange"
+)
 
 // EffectChange says who changes a processor's algorithm or patch. The caller checks the algorithm's restrictions.
 type EffectChange struct {
@@ -118,7 +121,7 @@ func (l *Link) queueEffectChange(change EffectChange, messages ...midi.Message) 
 		barrier.callbacks = append(barrier.callbacks, change.Done)
 	}
 	for index, message := range messages {
-		command := Command{Class: barrier.class, OwnerID: barrier.ownerID, Message: message}
+		command := Command{Class: barrier.class, OwnerID: barrier.ownerID, Tag: effectChangeTag, Message: message}
 		if index == len(messages)-1 {
 			command.OnSent = func() {
 				barrier.unsentCount--
@@ -152,18 +155,25 @@ func (l *Link) isChangeUnsent(processor *roland.Processor) bool {
 
 func (l *Link) resolveEffectBarriers() {
 	for processor, barrier := range l.effectBarriers {
-		isLost := l.state == StateDisconnected
-		if !isLost && (barrier.unsentCount > 0 || l.needsProcessorSync(processor)) {
-			continue
-		}
-		if l.resendAlgorithm(processor, barrier) {
+		if barrier.unsentCount > 0 || l.needsProcessorSync(processor) || l.resendAlgorithm(processor, barrier) {
 			continue
 		}
 		delete(l.effectBarriers, processor)
 		for _, callback := range barrier.callbacks {
-			callback(!isLost && l.GetAlgorithm(processor) != nil)
+			callback(l.GetAlgorithm(processor) != nil)
 		}
 	}
+}
+
+// dropEffectChanges fails every change in progress, because it was meant for another song, scene or console.
+func (l *Link) dropEffectChanges() {
+	l.CancelCommands(func(queued Command) bool { return queued.Tag == effectChangeTag })
+	for _, barrier := range l.effectBarriers {
+		for _, callback := range barrier.callbacks {
+			l.loop.Defer(func() { callback(false) })
+		}
+	}
+	clear(l.effectBarriers)
 }
 
 // resendAlgorithm reports whether it queued the barrier's algorithm again.

@@ -63,9 +63,7 @@ func (l *Link) dropWrites() {
 	}
 	clear(l.unverified)
 	l.recentWrites = nil
-	for _, barrier := range l.effectBarriers {
-		barrier.resend = nil
-	}
+	l.dropEffectChanges()
 }
 
 // invalidateValues makes each value unwritable until it has been read, and unknown if it cannot be.
