@@ -21,7 +21,6 @@ type request struct {
 	// done receives the data, or nil when no whole reply came.
 	done func(data []byte)
 
-	sentAt   time.Time
 	deadline time.Time
 	received []byte
 }
@@ -31,7 +30,6 @@ type reader struct {
 	outstanding   *request
 	queued        []*request
 	lastRequestAt time.Time
-	lastReplyTime time.Duration
 
 	syncReason     SyncReason
 	viewedIDs      []string
@@ -52,10 +50,9 @@ func (l *Link) Request(address roland.Address, size int, done func(data []byte))
 }
 
 func (l *Link) takeRequest(sent *request) []byte {
-	sent.sentAt = time.Now()
 	sent.extendDeadline()
 	l.reader.outstanding = sent
-	l.reader.lastRequestAt = sent.sentAt
+	l.reader.lastRequestAt = time.Now()
 	return l.codec.EncodeDataRequest(sent.address, sent.size)
 }
 
@@ -78,7 +75,6 @@ func (l *Link) acceptReply(address roland.Address, data []byte) bool {
 	l.liveness.recordReply()
 	if len(awaited.received) == awaited.size {
 		l.reader.outstanding = nil
-		l.reader.lastReplyTime = time.Since(awaited.sentAt)
 		awaited.done(awaited.received)
 	}
 	return true

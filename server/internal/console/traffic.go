@@ -16,9 +16,7 @@ const rateHistorySeconds = 60
 // Statistics describes the traffic since the server started.
 type Statistics struct {
 	// LastContactAt is zero until a console has answered.
-	LastContactAt time.Time
-	// LastReplyTime is the time from the last answered RQ1 to the end of its reply.
-	LastReplyTime       time.Duration
+	LastContactAt       time.Time
 	CorruptMessageCount int
 	// MessageRates counts both directions for each of the last 60 whole seconds, oldest first.
 	MessageRates []int
@@ -49,7 +47,7 @@ func (l *Link) GetStatistics() Statistics {
 	for index := range rates {
 		rates[index] = l.traffic.getSecond(oldest + int64(index)).messageCount
 	}
-	return Statistics{l.liveness.lastMessageAt, l.reader.lastReplyTime, l.traffic.corruptMessageCount, rates}
+	return Statistics{l.liveness.lastMessageAt, l.traffic.corruptMessageCount, rates}
 }
 
 func (t *traffic) getSecond(unixTime int64) *trafficSecond {
