@@ -163,4 +163,4 @@ components:
         name: {type: string}
         createdAt: {type: string, format: date-time}
         modelId: {type: string}
-        automaticReason: {type: string, enum: [resync, songChange, consoleScene, projectMix]}
+        automaticReason: {type: string, enum: [resync, songChange, consoleScene, projectMix, backup]}

@@ -104,7 +104,8 @@ func (s *Service) adoptValues(restored map[string]json.RawMessage) {
 func (s *Service) captureHeader(settings Settings) header {
 	return header{
 		Format: formatName, Version: formatVersion, CreatedAt: time.Now().UTC().Truncate(time.Millisecond), Settings: settings,
-		OpenProjectID: s.hub.GetProjectID(), Values: snapshot.CaptureValues(s.hub, isBackedUp), openProject: s.projects.GetOpenProject(),
+		OpenProjectID: s.hub.GetProjectID(), Values: snapshot.CaptureValues(s.hub, isBackedUp),
+		LiveMix: s.projects.CaptureLiveMix(), openProject: s.projects.GetOpenProject(),
 	}
 }
 

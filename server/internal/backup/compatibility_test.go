@@ -36,7 +36,7 @@ func assertVersion1Content(t *testing.T, f *fixture) {
 }
 
 func TestVersion1BackupRestores(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	runBridge(t, func(t *testing.T, f *fixture) {
 		f.restore(readFixture(t, "backup.json"))
 
 		assertVersion1Content(t, f)
@@ -44,7 +44,7 @@ func TestVersion1BackupRestores(t *testing.T) {
 }
 
 func TestVersion1DatabaseOpens(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	runBridge(t, func(t *testing.T, f *fixture) {
 		f.DataDirectory = t.TempDir()
 		require.NoError(t, os.WriteFile(filepath.Join(f.DataDirectory, store.FileName), readFixture(t, store.FileName), 0o600))
 

@@ -26,9 +26,9 @@ type fixture struct {
 	t *testing.T
 }
 
-func run(t *testing.T, test func(t *testing.T, f *fixture)) {
+func runBridge(t *testing.T, test func(t *testing.T, f *fixture)) {
 	t.Helper()
-	projecttest.Run(t, bridgetest.Options{}, func(t *testing.T, f *projecttest.Fixture) { test(t, &fixture{f, t}) })
+	projecttest.Run(t, func(t *testing.T, f *projecttest.Fixture) { test(t, &fixture{f, t}) })
 }
 
 // createGig stores the project "Gig" with the scene "Verse" and a named channel.
@@ -63,7 +63,7 @@ func (f *fixture) restore(file []byte) backup.Summary {
 
 // exportGig returns the backup of a bridge on which createGig ran.
 func exportGig(t *testing.T) (file []byte) {
-	run(t, func(_ *testing.T, f *fixture) {
+	runBridge(t, func(_ *testing.T, f *fixture) {
 		f.createGig()
 		file = f.export()
 	})

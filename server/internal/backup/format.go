@@ -11,6 +11,7 @@ import (
 	"longthrow/server/internal/project"
 	"longthrow/server/internal/routing"
 	"longthrow/server/internal/scene"
+	"longthrow/server/internal/snapshot"
 )
 
 const (
@@ -56,6 +57,9 @@ type header struct {
 	OpenProjectID string    `json:"openProjectId"`
 	// Values holds the stored values that isBackedUp accepts.
 	Values map[string]json.RawMessage `json:"values"`
+	// LiveMix is the console's mix in a backup that has no project. A restore keeps it as an automatic scene.
+	LiveMix *snapshot.Snapshot `json:"liveMix,omitempty"`
+
 	// openProject, unless nil, is written in place of the stored project that has its id.
 	openProject *project.Project
 }

@@ -47,6 +47,9 @@ func readFile(source io.Reader, sink recordSink) (*fileReader, error) {
 	if err == nil {
 		err = r.validateHeader()
 	}
+	if err == nil {
+		err = r.acceptLiveMix()
+	}
 	return r, r.explainError(err)
 }
 
@@ -70,7 +73,7 @@ func (r *fileReader) readMemberOrSkip(key string) error {
 func (r *fileReader) readMember(key string) error {
 	targets := map[string]any{
 		"format": &r.header.Format, "version": &r.header.Version, "createdAt": &r.header.CreatedAt,
-		"settings": &r.header.Settings, "openProjectId": &r.header.OpenProjectID, "values": &r.header.Values,
+		"settings": &r.header.Settings, "openProjectId": &r.header.OpenProjectID, "values": &r.header.Values, "liveMix": &r.header.LiveMix,
 	}
 	if targets[key] == nil && key != "unassigned" && key != "projects" {
 		r.hasUnknownKey = true

@@ -79,6 +79,17 @@ func (r *fileReader) readScene(projectIndex int) error {
 	return r.acceptRecord(projectIndex, Record{Scene: &record}, recordInfo{"scene", record.ID, record.Name, record.CreatedAt}, err)
 }
 
+// acceptLiveMix runs once the header has been read, because the scene takes the file's time.
+func (r *fileReader) acceptLiveMix() error {
+	mix := r.header.LiveMix
+	if mix == nil {
+		return nil
+	}
+	record := scene.NewAutomaticScene(scene.ReasonBackup, r.header.CreatedAt)
+	err := errors.Join(mix.Validate(snapshot.KindMix), record.SetSnapshot(*mix))
+	return r.acceptRecord(unassignedIndex, Record{Scene: &record}, recordInfo{"scene", record.ID, record.Name, record.CreatedAt}, err)
+}
+
 func (r *fileReader) readRoutingProfile(projectIndex int) error {
 	var record routing.Profile
 	if err := r.stream.readValue("a routing profile", &record); err != nil {

@@ -71,7 +71,7 @@ func listBadFiles(t *testing.T, file []byte) []badFile {
 }
 
 func TestBadFileIsRefusedWithItsCauseAndChangesNothing(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	runBridge(t, func(t *testing.T, f *fixture) {
 		f.createGig()
 		expected := f.exportContent()
 		for _, bad := range listBadFiles(t, f.export()) {
@@ -87,7 +87,7 @@ func TestBadFileIsRefusedWithItsCauseAndChangesNothing(t *testing.T) {
 }
 
 func TestFileCutOffAnywhereIsCalledTruncated(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	runBridge(t, func(t *testing.T, f *fixture) {
 		f.Engineer.Set("inputs.1.name", "Bjørn 鼓")
 		file := bytes.TrimSpace(f.export())
 		for length := range len(file) {

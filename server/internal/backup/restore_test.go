@@ -25,7 +25,7 @@ func (f *fixture) listAutomaticBackups() []string {
 
 func TestRestoreOnFreshBridgeBringsBackProjectSceneAndNames(t *testing.T) {
 	file := exportGig(t)
-	run(t, func(t *testing.T, f *fixture) {
+	runBridge(t, func(t *testing.T, f *fixture) {
 		f.restore(file)
 
 		assert.Equal(t, "Gig", f.Engineer.Get("project.name"))
@@ -36,7 +36,7 @@ func TestRestoreOnFreshBridgeBringsBackProjectSceneAndNames(t *testing.T) {
 
 func TestRestoredDataSurvivesRestart(t *testing.T) {
 	file := exportGig(t)
-	run(t, func(t *testing.T, f *fixture) {
+	runBridge(t, func(t *testing.T, f *fixture) {
 		f.restore(file)
 		expected := f.exportContent()
 
@@ -48,7 +48,7 @@ func TestRestoredDataSurvivesRestart(t *testing.T) {
 
 func TestRestoreWritesNothingToConsoleAndKeepsStoredMix(t *testing.T) {
 	file := exportGig(t)
-	run(t, func(t *testing.T, f *fixture) {
+	runBridge(t, func(t *testing.T, f *fixture) {
 		f.restore(file)
 		bridgetest.Wait(time.Minute)
 
@@ -59,21 +59,21 @@ func TestRestoreWritesNothingToConsoleAndKeepsStoredMix(t *testing.T) {
 }
 
 func TestRestoreRemovesWhatTheFileLacks(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	runBridge(t, func(t *testing.T, f *fixture) {
 		emptyFile := f.export()
 		f.createGig()
 
 		f.restore(emptyFile)
 
 		assert.Empty(t, f.ListNames("projects"))
-		assert.Empty(t, f.ListNames("scenes"))
+		assert.Equal(t, []string{"Mix at backup"}, f.ListNames("scenes"))
 		assert.Equal(t, "", f.Engineer.Get("inputs.1.name"))
 	})
 }
 
 func TestRestoreKeepsLevelOfBusThatIsMutedNow(t *testing.T) {
 	file := exportGig(t)
-	run(t, func(t *testing.T, f *fixture) {
+	runBridge(t, func(t *testing.T, f *fixture) {
 		f.Engineer.Set("aux.1.faderDb", -6.5)
 		f.Engineer.Set("aux.1.mute", true)
 
@@ -87,22 +87,22 @@ func TestRestoreKeepsLevelOfBusThatIsMutedNow(t *testing.T) {
 
 func TestBackupHoldsWorkDoneBeforeAnyProject(t *testing.T) {
 	var file []byte
-	run(t, func(_ *testing.T, f *fixture) {
+	runBridge(t, func(_ *testing.T, f *fixture) {
 		f.Engineer.Set("tracks.2.name", "Snare")
 		f.StoreScene("Soundcheck")
 		file = f.export()
 	})
-	run(t, func(t *testing.T, f *fixture) {
+	runBridge(t, func(t *testing.T, f *fixture) {
 		f.restore(file)
 
 		assert.Empty(t, f.ListNames("projects"))
-		assert.Equal(t, []string{"Soundcheck"}, f.ListNames("scenes"))
+		assert.Equal(t, []string{"Soundcheck", "Mix at backup"}, f.ListNames("scenes"))
 		assert.Equal(t, "Snare", f.Engineer.Get("tracks.2.name"))
 	})
 }
 
 func TestBackupHoldsMoveThatHasNotBeenSavedYet(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	runBridge(t, func(t *testing.T, f *fixture) {
 		f.createGig()
 		f.Engineer.Set("master.faderDb", -4.2)
 
@@ -113,7 +113,7 @@ func TestBackupHoldsMoveThatHasNotBeenSavedYet(t *testing.T) {
 }
 
 func TestBackupHoldsOpenProjectThatDatabaseLacks(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	runBridge(t, func(t *testing.T, f *fixture) {
 		id := f.CreateProject("Gig")
 		require.NoError(t, f.Store.UpdateProject(t.Context(), project.Project{Summary: project.Summary{ID: id, Name: "Outdated"}}))
 
@@ -122,7 +122,7 @@ func TestBackupHoldsOpenProjectThatDatabaseLacks(t *testing.T) {
 }
 
 func TestBackupHoldsNoSessionOrAddressOfMusician(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	runBridge(t, func(t *testing.T, f *fixture) {
 		musician := f.JoinFrom("192.168.1.77", hub.Identity{SessionID: "secret-session", Role: hub.Musician})
 		musician.Call("monitor", payload{"action": "claim", "auxBusId": 5, "name": "Drummer", "meChannelIds": []string{"inputs.1"}})
 		musician.Call("monitor", payload{"action": "save", "name": "Loud"})
@@ -146,7 +146,7 @@ func TestResavedFileRestoresTheSame(t *testing.T) {
 		"CRLF":                      bytes.ReplaceAll(reordered, []byte("\n"), []byte("\r\n")),
 		"UTF-16":                    utf16,
 	}
-	run(t, func(t *testing.T, f *fixture) {
+	runBridge(t, func(t *testing.T, f *fixture) {
 		f.restore(file)
 		expected := f.exportContent()
 		for name, variant := range variants {
@@ -160,7 +160,7 @@ func TestResavedFileRestoresTheSame(t *testing.T) {
 
 func TestPreviewSummarizesFileAndChangesNothing(t *testing.T) {
 	file := exportGig(t)
-	run(t, func(t *testing.T, f *fixture) {
+	runBridge(t, func(t *testing.T, f *fixture) {
 		summary, err := f.Backup.Preview(bytes.NewReader(file))
 
 		require.NoError(t, err)
@@ -172,7 +172,7 @@ func TestPreviewSummarizesFileAndChangesNothing(t *testing.T) {
 }
 
 func TestAutomaticBackupUndoesRestore(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	runBridge(t, func(t *testing.T, f *fixture) {
 		emptyFile := f.export()
 		f.createGig()
 		expected := f.exportContent()
@@ -187,7 +187,7 @@ func TestAutomaticBackupUndoesRestore(t *testing.T) {
 }
 
 func TestOnlyTenAutomaticBackupsAreKept(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	runBridge(t, func(t *testing.T, f *fixture) {
 		file := f.export()
 		for range 12 {
 			f.restore(file)
@@ -199,7 +199,7 @@ func TestOnlyTenAutomaticBackupsAreKept(t *testing.T) {
 }
 
 func TestRestoreIsRefusedWhenAutomaticBackupCannotBeWritten(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	runBridge(t, func(t *testing.T, f *fixture) {
 		emptyFile := f.export()
 		f.createGig()
 		require.NoError(t, os.WriteFile(filepath.Join(f.DataDirectory, "backups"), nil, 0o600))

@@ -84,7 +84,7 @@ func (s *Service) findClaimBySession(sessionID string) *claim {
 }
 
 func (s *Service) findClaimByName(name string) *claim {
-	return s.findClaim(func(held *claim) bool { return IsSameName(held.MusicianName, name) })
+	return s.findClaim(func(held *claim) bool { return isSameName(held.MusicianName, name) })
 }
 
 // findClaimOn returns the claim on the mix that buses form.
@@ -147,13 +147,13 @@ func (s *Service) setHolder(held *claim, holder device) {
 		s.recordDeparture(departure{held.SessionID, reasonTakenOver, held.MusicianName, held.Balance.MeChannelIDs})
 	}
 	held.device = holder
-	s.forgetSession(holder.SessionID)
+	s.deleteSessionEntries(holder.SessionID)
 	s.markClaimsChanged()
 }
 
 // removeClaim frees the bus and leaves its sends as they are. An empty reason tells the musician nothing.
 func (s *Service) removeClaim(held *claim, reason string) {
-	s.writers[s.listClaimedBuses(held)[0]].cancelMoves()
+	s.getWriter(held.Bus).cancelMoves()
 	s.claims = slices.DeleteFunc(s.claims, func(other *claim) bool { return other == held })
 	if reason != "" {
 		s.recordDeparture(departure{held.SessionID, reason, held.MusicianName, held.Balance.MeChannelIDs})
@@ -167,12 +167,12 @@ func (s *Service) recordDeparture(added departure) {
 	if added.SessionID == "" {
 		return
 	}
-	s.forgetSession(added.SessionID)
+	s.deleteSessionEntries(added.SessionID)
 	s.departures = append(s.departures[max(0, len(s.departures)-maxDepartureCount+1):], added)
 }
 
-// forgetSession drops the session's departure and its takeover request.
-func (s *Service) forgetSession(sessionID string) {
+// deleteSessionEntries drops the session's departure and its takeover request.
+func (s *Service) deleteSessionEntries(sessionID string) {
 	s.departures = slices.DeleteFunc(s.departures, func(entry departure) bool { return entry.SessionID == sessionID })
 	s.takeovers = slices.DeleteFunc(s.takeovers, func(entry takeover) bool { return entry.SessionID == sessionID })
 	s.markOverviewStale()

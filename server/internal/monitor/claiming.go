@@ -140,7 +140,7 @@ func (s *Service) setMeChannels(held *claim, meChannelIDs []string) {
 
 // requestTakeover asks the engineers, and returns the refusal that stands until one approves.
 func (s *Service) requestTakeover(client *hub.Client, named *claim, auxBusID int) error {
-	s.forgetSession(client.SessionID)
+	s.deleteSessionEntries(client.SessionID)
 	s.takeovers = append(s.takeovers, takeover{device: getDevice(client), clientID: client.ID, musicianName: named.MusicianName})
 	code := codeNameInUse
 	if slices.Contains(s.listClaimedBuses(named), auxBusID) {
@@ -179,7 +179,7 @@ func (s *Service) handleLeave(request *hub.Request, _ struct{}) error {
 	if held := s.findClaimBySession(sessionID); held != nil && !s.isAwaitingApproval(sessionID) {
 		s.removeClaim(held, "")
 	}
-	s.forgetSession(sessionID)
+	s.deleteSessionEntries(sessionID)
 	s.respondWhenStored(request)
 	return nil
 }

@@ -42,7 +42,7 @@ func (s *Service) handleAssign(request *hub.Request, payload assignPayload) erro
 // findWaitingMusician returns the connected browser that has name and no bus, with its earlier "me" channels.
 func (s *Service) findWaitingMusician(name string) (device, []string) {
 	for _, client := range s.listMusicians() {
-		if IsSameName(client.Name, name) && s.findClaimBySession(client.SessionID) == nil {
+		if isSameName(client.Name, name) && s.findClaimBySession(client.SessionID) == nil {
 			earlier, _ := s.findDeparture(client.SessionID)
 			return getDevice(client), earlier.MeChannelIDs
 		}
@@ -73,7 +73,8 @@ type configurePayload struct {
 	MaxSend  *float64 `json:"maxSend"`
 }
 
-// handleConfigure sets a bus's lock or maximum. A lower maximum lowers the sends above it; a higher one raises nothing.
+// handleConfigure sets a bus's lock or maximum. Locking ends a ramp.
+// A lower maximum lowers the sends above it; a higher one raises nothing.
 func (s *Service) handleConfigure(request *hub.Request, payload configurePayload) error {
 	buses, err := s.findMixBuses(payload.AuxBusID)
 	if err != nil {
@@ -81,6 +82,9 @@ func (s *Service) handleConfigure(request *hub.Request, payload configurePayload
 	}
 	settings := s.getSettings(buses)
 	if payload.IsLocked != nil {
+		if *payload.IsLocked && !settings.IsLocked {
+			s.stopMoves(buses[0])
+		}
 		settings.IsLocked = *payload.IsLocked
 	}
 	if payload.MaxSend != nil {

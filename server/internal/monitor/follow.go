@@ -14,7 +14,7 @@ func (s *Service) followChanges(changes []console.Change) {
 	for _, change := range changes {
 		switch parameter := change.Parameter; {
 		case change.Source == console.SourceWrite && change.Tag == writeTag:
-			s.markSendChanged(parameter)
+			s.markOwnChange(parameter)
 		case parameter.Category == roland.CategorySend:
 			for _, bus := range s.listAffectedBuses(parameter) {
 				changedBuses[bus] = true
@@ -26,7 +26,9 @@ func (s *Service) followChanges(changes []console.Change) {
 				s.writers[bus].cancelMoves()
 			}
 			s.markOverviewStale()
-		case isOverviewChange(change):
+		case parameter.Section() == "aux":
+			s.followBusChange(change)
+		case isOverviewChange(parameter):
 			s.markOverviewStale()
 		}
 	}
@@ -37,12 +39,25 @@ func (s *Service) followChanges(changes []console.Change) {
 	}
 }
 
-// isOverviewChange leaves out the moves of a bus's fader, except those that may mute or unmute it.
-func isOverviewChange(change console.Change) bool {
+// followBusChange handles a parameter of the bus itself.
+func (s *Service) followBusChange(change console.Change) {
 	parameter := change.Parameter
-	if parameter.Section() == "aux" && parameter.Kind == roland.KindLevel {
-		return min(change.Previous.Raw, change.Value.Raw) == roland.SilentLevel
+	switch {
+	case parameter.Kind == roland.KindLevel:
+		s.getWriter(parameter.Number).cancelMove(send{level: parameter})
+		// Only a move from or to silence can mute or unmute the bus.
+		if min(change.Previous.Raw, change.Value.Raw) == roland.SilentLevel {
+			s.markOverviewStale()
+		}
+	case parameter.Category == roland.CategoryBus:
+		// A ramp's targets were chosen for the other position of the pre-fader switch.
+		s.stopMoves(parameter.Number)
+	case isOverviewChange(parameter):
+		s.markOverviewStale()
 	}
+}
+
+func isOverviewChange(parameter *roland.Parameter) bool {
 	return parameter.Category == roland.CategoryRouting || parameter.Category == roland.CategorySolo ||
 		parameter.Section() == "outputs" || parameter.Path == soloMuteTypePath
 }
@@ -57,15 +72,29 @@ func (s *Service) listAffectedBuses(parameter *roland.Parameter) []int {
 }
 
 func (s *Service) cancelMovesOf(parameter *roland.Parameter, bus int) {
-	if feed := findSend(s.link, parameter.InstancePath, bus); parameter == feed.level || parameter == feed.onSwitch {
-		s.writers[s.listMixBuses(bus)[0]].cancelMove(feed)
+	if feed := findSend(s.link, parameter.InstancePath, bus); feed.hasParameter(parameter) {
+		s.getWriter(bus).cancelMove(feed)
 	}
 }
 
-func (s *Service) markSendChanged(parameter *roland.Parameter) {
+func (s *Service) markOwnChange(parameter *roland.Parameter) {
+	if parameter.Category != roland.CategorySend {
+		return
+	}
 	if held := s.findClaimOn(s.listMixBuses(s.listAffectedBuses(parameter)[0])); held != nil {
 		s.markChanged(held)
 	}
+}
+
+// getWriter returns the writer of the mix that bus belongs to.
+func (s *Service) getWriter(bus int) *sendWriter {
+	return s.writers[s.listMixBuses(bus)[0]]
+}
+
+// stopMoves leaves the sends of the mix that bus belongs to where they are.
+func (s *Service) stopMoves(bus int) {
+	s.getWriter(bus).cancelMoves()
+	s.followBus(bus)
 }
 
 func (s *Service) followBus(bus int) {
@@ -148,68 +177,6 @@ func (s *Service) revertAdoptions(earlierValues map[*roland.Parameter]roland.Val
 		return
 	}
 	for _, held := range s.claims {
-		s.adoptConsole(held, func(parameter *roland.Parameter) (roland.Value, bool) {
-			if value, isFound := earlierValues[parameter]; isFound {
-				return value, true
-			}
-			return s.link.GetValue(parameter)
-		})
+		s.adoptConsole(held, s.overlayValues(earlierValues))
 	}
-}
-
-// finishSync adopts what the sync has read, and keeps each balance that it overwrote for "Restore my mix".
-func (s *Service) finishSync() {
-	for _, held := range s.claims {
-		earlier := held.Balance.clone()
-		if !s.adoptConsole(held, s.link.GetValue) {
-			continue
-		}
-		held.MixID = ""
-		if held.Overwritten == nil || held.IsAdjusted {
-			s.setOverwritten(held, &earlier)
-		}
-	}
-	s.markClaimsChanged()
-}
-
-func (s *Service) setOverwritten(held *claim, balance *Balance) {
-	held.Overwritten, held.IsAdjusted = balance, false
-	s.markChanged(held)
-	s.markOverviewStale()
-}
-
-func (s *Service) handleRestore(request *hub.Request, payload busPayload) (any, error) {
-	held, err := s.getWritableClaim(request, payload.AuxBusID)
-	if err != nil {
-		return nil, err
-	}
-	if held.Overwritten == nil {
-		return nil, hub.NewError(hub.CodeNotFound, "the mix on bus %d was not overwritten", held.Bus)
-	}
-	return nil, s.recallBalance(held, *held.Overwritten)
-}
-
-func (s *Service) handleRestoreAll(*hub.Request, struct{}) (any, error) {
-	if err := s.checkConnected(); err != nil {
-		return nil, err
-	}
-	for _, held := range s.claims {
-		if held.Overwritten == nil {
-			continue
-		}
-		if err := s.recallBalance(held, *held.Overwritten); err != nil {
-			return nil, err
-		}
-	}
-	return nil, nil
-}
-
-// handleDismissRestore withdraws the offer from the musician who asks, or for an engineer from everyone.
-func (s *Service) handleDismissRestore(request *hub.Request, _ struct{}) (any, error) {
-	for _, held := range s.claims {
-		if request.Client.Role == hub.Engineer || held.SessionID == request.Client.SessionID {
-			s.setOverwritten(held, nil)
-		}
-	}
-	return nil, nil
 }

@@ -40,8 +40,8 @@ type Repository interface {
 	// ListMonitorMixes returns the project's mixes, oldest first, with an empty Balance.
 	ListMonitorMixes(ctx context.Context, projectID string) ([]Mix, error)
 	FindMonitorMix(ctx context.Context, id string) (mix Mix, isFound bool, err error)
-	// CreateMonitorMix stores mix unless check refuses the owners of the stored mixes, one entry a mix.
-	CreateMonitorMix(ctx context.Context, mix Mix, check func(owners []string) error) error
+	// CreateMonitorMix stores mix, unless CheckMixLimits refuses it.
+	CreateMonitorMix(ctx context.Context, mix Mix) error
 	UpdateMonitorMix(ctx context.Context, mix Mix) error
 	DeleteMonitorMix(ctx context.Context, id string) error
 }
@@ -59,9 +59,29 @@ func (m Mix) Validate() error {
 	return nil
 }
 
-// IsSameName reports whether two names mean one musician. Case is ignored, because phone keyboards change it.
-func IsSameName(first, second string) bool {
-	return strings.EqualFold(first, second)
+// isSameName reports whether two names mean one musician. Case is ignored, because phone keyboards change it.
+func isSameName(first, second string) bool {
+	return getNameKey(first) == getNameKey(second)
+}
+
+// getNameKey converts to upper case first, because a letter can have two lower-case forms.
+func getNameKey(name string) string {
+	return strings.ToLower(strings.ToUpper(name))
+}
+
+// CheckMixLimits returns a `limit_reached` error if owners, which has one entry a mix, exceeds a limit.
+func CheckMixLimits(owners []string) error {
+	if len(owners) > MaxMixes {
+		return hub.NewLimitError("monitorMixes", MaxMixes)
+	}
+	mixCounts := map[string]int{}
+	for _, owner := range owners {
+		key := getNameKey(owner)
+		if mixCounts[key]++; mixCounts[key] > MaxMixesPerMusician {
+			return hub.NewLimitError("monitorMixesPerMusician", MaxMixesPerMusician)
+		}
+	}
+	return nil
 }
 
 func checkRange(field string, value, minimum, maximum int) error {

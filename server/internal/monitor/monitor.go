@@ -10,6 +10,7 @@ import (
 	"slices"
 
 	"longthrow/server/internal/console"
+	"longthrow/server/internal/eventloop"
 	"longthrow/server/internal/hub"
 	"longthrow/server/internal/mixer"
 )
@@ -47,6 +48,8 @@ type Service struct {
 	writers [maxBusNumber + 1]*sendWriter
 	// mixes lists the open project's saved mixes, without their Balance.
 	mixes []Mix
+	// storageQueue lets musicians fill one slot of the loop's job queue, and leaves the rest for the engineer's saves.
+	storageQueue eventloop.Queue
 
 	isOverviewStale bool
 	requestFlush    func()
@@ -65,6 +68,7 @@ func New(ctx context.Context, h *hub.Hub, repository Repository, mixerService *m
 	}
 	s.loadClaims()
 	s.registerMusicianActions()
+	s.registerMixActions()
 	s.registerEngineerActions()
 	s.registerObservers()
 	h.State.ShareWithMusicians(isSharedWithMusicians)
@@ -87,10 +91,6 @@ func (s *Service) registerMusicianActions() {
 	hub.Handle(s.hub, eventName, "set", hub.Musician, s.handleAdjust)
 	hub.Handle(s.hub, eventName, "add", hub.Musician, s.handleAdd)
 	hub.Handle(s.hub, eventName, "restore", hub.Musician, s.handleRestore)
-	hub.HandleAsync(s.hub, eventName, "save", hub.Musician, s.handleSave)
-	hub.HandleAsync(s.hub, eventName, "recall", hub.Musician, s.handleRecall)
-	hub.HandleAsync(s.hub, eventName, "rename", hub.Musician, s.handleRename)
-	hub.HandleAsync(s.hub, eventName, "delete", hub.Musician, s.handleDelete)
 	hub.Handle(s.hub, eventName, "dismissRestore", hub.Anyone, s.handleDismissRestore)
 	hub.Handle(s.hub, eventName, "copyMainMix", hub.Anyone, s.handleCopyMainMix)
 	s.hub.HandleMusicianSet(s.handleMusicianSet)
@@ -118,12 +118,17 @@ func (s *Service) registerObservers() {
 			s.reloadMixes()
 		}
 		if slices.ContainsFunc(paths, isOverviewValue) {
+			s.stopMutedFaders()
 			s.markOverviewStale()
 		}
 	})
 	s.hub.ObserveRestore(func() {
 		s.reloadMixes()
-		s.markClaimsChanged()
+		// The locks and the maximums may have changed.
+		for _, held := range s.claims {
+			s.stopMoves(held.Bus)
+		}
+		s.markOverviewStale()
 	})
 }
 

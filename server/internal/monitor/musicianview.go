@@ -51,7 +51,7 @@ func (s *Service) publishIdentity(client *hub.Client, held *claim) {
 	client.Name, client.Detail = held.MusicianName, formatBuses(buses)
 	mixes := []mixView{}
 	for _, mix := range s.mixes {
-		if IsSameName(mix.Owner, held.MusicianName) {
+		if isSameName(mix.Owner, held.MusicianName) {
 			mixes = append(mixes, mixView{ID: mix.ID, Name: mix.Name})
 		}
 	}

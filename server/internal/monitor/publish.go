@@ -3,7 +3,6 @@ package monitor
 import (
 	"fmt"
 	"regexp"
-	"slices"
 	"strings"
 
 	"longthrow/server/internal/mixer"
@@ -119,10 +118,10 @@ func (s *Service) describeBus(buses []int) busView {
 
 // listMusicianNames returns everyone who has a bus, is connected, or has a saved mix in this project.
 func (s *Service) listMusicianNames() []string {
-	names := []string{}
+	names, isListed := []string{}, map[string]bool{}
 	addName := func(name string) {
-		if name != "" && !slices.ContainsFunc(names, func(other string) bool { return IsSameName(other, name) }) {
-			names = append(names, name)
+		if key := getNameKey(name); name != "" && !isListed[key] {
+			names, isListed[key] = append(names, name), true
 		}
 	}
 	for _, held := range s.claims {

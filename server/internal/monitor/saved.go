@@ -2,13 +2,15 @@ package monitor
 
 import (
 	"context"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
 
 	"longthrow/server/internal/hub"
 )
+
+// maxQueuedJobs bounds the requests for saved mixes that wait for a slow disk.
+const maxQueuedJobs = 500
 
 type mixPayload struct {
 	busPayload
@@ -20,12 +22,36 @@ type saveResult struct {
 	ID string `json:"id"`
 }
 
-// handleSave stores the current mix as a new one, or with an id over the musician's earlier one.
-func (s *Service) handleSave(request *hub.Request, payload mixPayload) error {
-	held, err := s.getOwnClaim(request, payload.AuxBusID)
-	if err != nil {
-		return err
+// registerMixActions registers the actions on saved mixes, each of which needs a claim and one storage job.
+func (s *Service) registerMixActions() {
+	for action, handle := range map[string]func(*hub.Request, *claim, mixPayload) error{
+		"save": s.handleSave, "recall": s.handleRecall, "rename": s.handleRename, "delete": s.handleDelete,
+	} {
+		hub.HandleAsync(s.hub, eventName, action, hub.Musician, func(request *hub.Request, payload mixPayload) error {
+			held, err := s.getOwnClaim(request, payload.AuxBusID)
+			if err != nil {
+				return err
+			}
+			if s.storageQueue.Len() >= maxQueuedJobs {
+				return hub.NewError("rate_limited", "%d requests for saved mixes are already waiting", maxQueuedJobs)
+			}
+			return handle(request, held, payload)
+		})
 	}
+}
+
+// queueStorageJob runs job off the event loop after the earlier ones, and passes its error to done as a refusal.
+func (s *Service) queueStorageJob(job func(context.Context) error, done func(error)) {
+	s.storageQueue.Add(func(finish func()) {
+		s.hub.Loop.Offload(job, func(err error) {
+			done(hub.NewStorageError(err))
+			finish()
+		})
+	})
+}
+
+// handleSave stores the current mix as a new one, or with an id over the musician's earlier one.
+func (s *Service) handleSave(request *hub.Request, held *claim, payload mixPayload) error {
 	name, err := hub.CleanRequiredName(payload.Name)
 	if err != nil {
 		return err
@@ -34,12 +60,12 @@ func (s *Service) handleSave(request *hub.Request, payload mixPayload) error {
 		ID: payload.ID, ProjectID: s.hub.GetProjectID(), Owner: held.MusicianName, Name: name,
 		AuxBusID: held.Bus, SavedAt: time.Now(), Balance: held.Balance.clone(),
 	}
-	store := s.buildMixUpdate(mix.ID, mix.Owner, func(stored *Mix) { *stored = mix })
+	store := s.buildMixUpdate(mix.ID, mix.Owner, func(stored *Mix) {
+		stored.Name, stored.AuxBusID, stored.SavedAt, stored.Balance = mix.Name, mix.AuxBusID, mix.SavedAt, mix.Balance
+	})
 	if mix.ID == "" {
 		mix.ID = uuid.NewString()
-		store = func(ctx context.Context) error {
-			return s.repository.CreateMonitorMix(ctx, mix, func(owners []string) error { return checkMixLimits(owners, mix.Owner) })
-		}
+		store = func(ctx context.Context) error { return s.repository.CreateMonitorMix(ctx, mix) }
 	}
 	s.changeMixes(store, func(err error) {
 		if err == nil {
@@ -51,28 +77,14 @@ func (s *Service) handleSave(request *hub.Request, payload mixPayload) error {
 	return nil
 }
 
-func checkMixLimits(owners []string, owner string) error {
-	if len(owners) >= MaxMixes {
-		return hub.NewLimitError("monitorMixes", MaxMixes)
-	}
-	if own := slices.DeleteFunc(owners, func(other string) bool { return !IsSameName(other, owner) }); len(own) >= MaxMixesPerMusician {
-		return hub.NewLimitError("monitorMixesPerMusician", MaxMixesPerMusician)
-	}
-	return nil
-}
-
-func (s *Service) handleRecall(request *hub.Request, payload mixPayload) error {
-	held, err := s.getOwnClaim(request, payload.AuxBusID)
-	if err != nil {
-		return err
-	}
+func (s *Service) handleRecall(request *hub.Request, held *claim, payload mixPayload) error {
 	var mix Mix
 	owner := held.MusicianName
-	s.hub.Loop.Offload(func(ctx context.Context) (err error) {
+	s.queueStorageJob(func(ctx context.Context) (err error) {
 		mix, err = s.loadOwnMix(ctx, payload.ID, owner)
 		return err
 	}, func(err error) {
-		if err = hub.NewStorageError(err); err == nil {
+		if err == nil {
 			err = s.recallMix(request, mix)
 		}
 		request.Respond(nil, err)
@@ -93,11 +105,7 @@ func (s *Service) recallMix(request *hub.Request, mix Mix) error {
 	return nil
 }
 
-func (s *Service) handleRename(request *hub.Request, payload mixPayload) error {
-	held, err := s.getOwnClaim(request, payload.AuxBusID)
-	if err != nil {
-		return err
-	}
+func (s *Service) handleRename(request *hub.Request, held *claim, payload mixPayload) error {
 	name, err := hub.CleanRequiredName(payload.Name)
 	if err != nil {
 		return err
@@ -107,11 +115,7 @@ func (s *Service) handleRename(request *hub.Request, payload mixPayload) error {
 	return nil
 }
 
-func (s *Service) handleDelete(request *hub.Request, payload mixPayload) error {
-	held, err := s.getOwnClaim(request, payload.AuxBusID)
-	if err != nil {
-		return err
-	}
+func (s *Service) handleDelete(request *hub.Request, held *claim, payload mixPayload) error {
 	owner := held.MusicianName
 	s.changeMixes(func(ctx context.Context) error {
 		if _, err := s.loadOwnMix(ctx, payload.ID, owner); err != nil {
@@ -130,7 +134,7 @@ func (s *Service) loadOwnMix(ctx context.Context, id, owner string) (Mix, error)
 		return Mix{}, err
 	case !isFound:
 		return Mix{}, hub.NewError(hub.CodeNotFound, "monitor mix %.40q does not exist", id)
-	case !IsSameName(mix.Owner, owner):
+	case !isSameName(mix.Owner, owner):
 		return Mix{}, hub.NewError(hub.CodeForbidden, "monitor mix %s belongs to another musician", id)
 	}
 	return mix, nil
@@ -152,7 +156,7 @@ func (s *Service) buildMixUpdate(id, owner string, change func(stored *Mix)) fun
 func (s *Service) changeMixes(job func(context.Context) error, done func(error)) {
 	var mixes []Mix
 	projectID := s.hub.GetProjectID()
-	s.hub.Loop.Offload(func(ctx context.Context) (err error) {
+	s.queueStorageJob(func(ctx context.Context) (err error) {
 		if err = job(ctx); err == nil {
 			mixes, err = s.repository.ListMonitorMixes(ctx, projectID)
 		}
@@ -162,7 +166,7 @@ func (s *Service) changeMixes(job func(context.Context) error, done func(error))
 			s.mixes = mixes
 			s.markOverviewStale()
 		}
-		done(hub.NewStorageError(err))
+		done(err)
 	})
 }
 

@@ -31,6 +31,25 @@ type channel struct {
 // valueReader returns a parameter's value, or false while it is unknown.
 type valueReader func(*roland.Parameter) (roland.Value, bool)
 
+// overlayValues returns a reader that prefers values to the link's.
+func (s *Service) overlayValues(values map[*roland.Parameter]roland.Value) valueReader {
+	return func(parameter *roland.Parameter) (roland.Value, bool) {
+		if value, isFound := values[parameter]; isFound {
+			return value, true
+		}
+		return s.link.GetValue(parameter)
+	}
+}
+
+// getBusFader returns the bus's own fader as a send without a switch, which a sendWriter can ramp.
+func (s *Service) getBusFader(bus int) send {
+	return send{level: s.link.FindParameter(fmt.Sprintf("aux.%d.fader", bus))}
+}
+
+func (s send) hasParameter(parameter *roland.Parameter) bool {
+	return parameter == s.level || parameter == s.onSwitch
+}
+
 func (s send) isOff(read valueReader) bool {
 	if s.onSwitch == nil {
 		return false

@@ -34,10 +34,15 @@ func (s *Service) createProject(_ *hub.Request, p payload, respond hub.Respond) 
 		Summary: Summary{ID: uuid.NewString(), Name: name, UpdatedAt: time.Now()},
 		Content: Content{Markers: []recorder.Marker{}, Layout: snapshot.CaptureValues(s.hub, IsLayoutValue)},
 	}
-	if s.tracker.IsSynced() {
-		s.captureParts(&created, allParts)
+	finish := func(err error) {
+		if err != nil {
+			respond(nil, err)
+			return
+		}
+		// The project exists by now, and a failure to save its mix is reported and retried like that of any autosave.
+		s.Save(func(error) { respondWithID(created.ID, respond)(nil) })
 	}
-	s.saveThenChange(created.ID, respondWithID(created.ID, respond), func(ctx context.Context) error { return s.repository.CreateProject(ctx, created) })
+	s.saveThenChange(created.ID, finish, func(ctx context.Context) error { return s.repository.CreateProject(ctx, created) })
 	return nil
 }
 

@@ -73,6 +73,7 @@ func (s *Service) openCatalog(loaded catalog) {
 		s.autosave()
 	}
 	s.open, s.saved, s.detachedParts = loaded.project, loaded.project, allParts
+	s.openCount++
 	s.hub.State.Publish(saveFailedPath, false)
 	switch {
 	case s.open == nil:

@@ -42,6 +42,8 @@ type Service struct {
 	summaries []Summary
 	// open is nil exactly while there is no project.
 	open *Project
+	// openCount counts the times that a project was opened, which tells a project that stayed open from one that was opened again.
+	openCount int
 	// saved is the version of open that the database holds.
 	saved     *Project
 	saveTimer *eventloop.Timer
@@ -58,7 +60,8 @@ type Service struct {
 func New(ctx context.Context, h *hub.Hub, repository Repository, features Features) (*Service, error) {
 	s := &Service{
 		hub: h, repository: repository, recorder: features.Recorder,
-		queue: &eventloop.Queue{}, tracker: snapshot.NewTracker(h), runner: recall.NewRunner(h, features.Effects, features.Monitors),
+		queue: &eventloop.Queue{}, tracker: snapshot.NewTracker(h),
+		runner: recall.NewRunner(h, features.Effects, features.Monitors, features.Recorder),
 	}
 	s.scenes = scene.New(h, repository, scene.Dependencies{
 		Queue: s.queue, Tracker: s.tracker, Runner: s.runner, Recorder: features.Recorder, Monitors: features.Monitors,
@@ -79,6 +82,17 @@ func New(ctx context.Context, h *hub.Hub, repository Repository, features Featur
 // GetOpenProject returns the open project, which is newer than the stored one while a save fails, or nil.
 func (s *Service) GetOpenProject() *Project {
 	return s.open
+}
+
+// CaptureLiveMix returns the console's last known mix while no project is open to hold it, and otherwise nil.
+func (s *Service) CaptureLiveMix() *snapshot.Snapshot {
+	if s.open != nil {
+		return nil
+	}
+	if mix := s.tracker.CaptureLastMix(); !mix.IsEmpty() {
+		return &mix
+	}
+	return nil
 }
 
 // ReplaceAll saves the open project, holds back every request and save while replace

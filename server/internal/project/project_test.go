@@ -16,11 +16,6 @@ type (
 	fixture = projecttest.Fixture
 )
 
-func run(t *testing.T, test func(t *testing.T, f *fixture)) {
-	t.Helper()
-	projecttest.Run(t, bridgetest.Options{}, test)
-}
-
 func openProject(f *fixture, id string) {
 	f.Engineer.Call("project", payload{"action": "open", "id": id})
 }
@@ -44,7 +39,7 @@ func countMonitorMixes(t *testing.T, f *fixture, id string) int {
 }
 
 func TestCreateOpensProject(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		id := f.CreateProject("Gig")
 
 		assert.Equal(t, id, f.Engineer.Get("project.id"))
@@ -54,7 +49,7 @@ func TestCreateOpensProject(t *testing.T) {
 }
 
 func TestFirstProjectAdoptsEarlierWork(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		f.Engineer.Set("inputs.1.name", "Kick")
 		f.StoreScene("Soundcheck")
 		f.ClaimBus("Drummer", 5).Call("monitor", payload{"action": "save", "name": "Loud"})
@@ -68,7 +63,7 @@ func TestFirstProjectAdoptsEarlierWork(t *testing.T) {
 }
 
 func TestSceneSentRightAfterCreateBelongsToNewProject(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		f.CreateProject("Rehearsal")
 
 		f.Hub.Dispatch(f.Engineer.Client, "project", []byte(`{"action":"create","name":"Gig"}`), nil)
@@ -80,7 +75,7 @@ func TestSceneSentRightAfterCreateBelongsToNewProject(t *testing.T) {
 }
 
 func TestOpenProjectSavesItself(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		id := f.CreateProject("Gig")
 
 		f.Console.MovePanel("inputs.1.fader", -123)
@@ -93,7 +88,7 @@ func TestOpenProjectSavesItself(t *testing.T) {
 }
 
 func TestOpeningBringsBackNamesAndScenesButChangesNoSound(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		gigID := f.CreateProject("Gig")
 		f.StoreScene("Verse")
 		f.Engineer.Set("inputs.1.name", "Kick")
@@ -115,7 +110,7 @@ func TestOpeningBringsBackNamesAndScenesButChangesNoSound(t *testing.T) {
 }
 
 func TestOpenedProjectKeepsItsMixWhileConsoleDiffers(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		gigID := f.CreateProject("Gig")
 		f.CreateProject("Rehearsal")
 		f.Engineer.Set("inputs.1.faderDb", -20)
@@ -130,7 +125,7 @@ func TestOpenedProjectKeepsItsMixWhileConsoleDiffers(t *testing.T) {
 }
 
 func TestRenameSurvivesLaterSaves(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		rehearsalID, gigID := f.CreateProject("Rehearsal"), f.CreateProject("Gig")
 
 		f.Engineer.Call("project", payload{"action": "rename", "id": rehearsalID, "name": "Monday"})
@@ -143,7 +138,7 @@ func TestRenameSurvivesLaterSaves(t *testing.T) {
 }
 
 func TestDuplicateOutlivesItsSource(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		gigID := f.CreateProject("Gig")
 		f.StoreScene("Verse")
 		f.StoreScene("Chorus")
@@ -161,7 +156,7 @@ func TestDuplicateOutlivesItsSource(t *testing.T) {
 }
 
 func TestDeletingLastProjectDeletesItsRecordsAndKeepsNames(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		id := f.CreateProject("Gig")
 		f.Engineer.Set("inputs.1.name", "Kick")
 		sceneID := f.StoreScene("Verse")
@@ -177,7 +172,7 @@ func TestDeletingLastProjectDeletesItsRecordsAndKeepsNames(t *testing.T) {
 }
 
 func TestUnknownProjectIsNotFound(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		for _, action := range []string{"open", "rename", "duplicate", "delete", "preview", "send", "sendMarkers", "keepConsole"} {
 			assert.Equal(t, "not_found", f.Engineer.Request("project", payload{"action": action, "id": "missing", "name": "Gig"})["error"], action)
 		}

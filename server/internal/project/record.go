@@ -4,7 +4,6 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
-	"strings"
 	"time"
 
 	"longthrow/server/internal/hub"
@@ -85,17 +84,9 @@ func (u Usage) Check() error {
 		return hub.NewLimitError("scenes", scene.MaxSceneCount)
 	case u.RoutingProfileCount > routing.MaxProfileCount:
 		return hub.NewLimitError("routingProfiles", routing.MaxProfileCount)
-	case len(u.MonitorMixOwners) > monitor.MaxMixes:
-		return hub.NewLimitError("monitorMixes", monitor.MaxMixes)
+	default:
+		return monitor.CheckMixLimits(u.MonitorMixOwners)
 	}
-	mixCounts := map[string]int{}
-	for _, owner := range u.MonitorMixOwners {
-		key := strings.ToLower(owner)
-		if mixCounts[key]++; mixCounts[key] > monitor.MaxMixesPerMusician {
-			return hub.NewLimitError("monitorMixesPerMusician", monitor.MaxMixesPerMusician)
-		}
-	}
-	return nil
 }
 
 // Validate returns an error for the first field that is missing or out of range.

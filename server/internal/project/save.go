@@ -91,6 +91,10 @@ func (s *Service) updateOpenProject() {
 	}
 	updated := *s.open
 	updated.Layout = snapshot.CaptureValues(s.hub, IsLayoutValue)
+	if s.runner.IsRunning() && len(s.detachedParts) > 0 {
+		// No part attaches during a recall, and its end is no change that would schedule a save.
+		s.scheduleSave()
+	}
 	if s.isConsoleDecided() {
 		s.attachMatchingParts()
 		if !s.isDetached(PartMix) {

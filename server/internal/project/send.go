@@ -61,8 +61,8 @@ func (s *Service) previewSend(_ *hub.Request, options recall.Options, respond hu
 
 // sendProject recalls the open project. Once the whole mix has been sent, the project follows the console.
 func (s *Service) sendProject(request *hub.Request, options recall.Options, respond hub.Respond) error {
-	sent, partsBefore := s.open.Summary, s.detachedParts
-	isStillOpen := func() bool { return s.open != nil && s.open.ID == sent.ID && !s.isReplacingAll }
+	sent, partsBefore, openCount := s.open.Summary, s.detachedParts, s.openCount
+	isStillOpen := func() bool { return s.open != nil && s.openCount == openCount && !s.isReplacingAll }
 	isWholeMix := !slices.ContainsFunc(snapshot.MixScopes, func(scope snapshot.Scope) bool { return !options.Includes(scope) })
 	target := s.buildTarget()
 	target.OnFinish = func(isComplete bool) {

@@ -30,7 +30,7 @@ func sendProject(f *fixture, scopes []string) {
 }
 
 func TestSendWritesMixAndLeavesRoutingAndVTracksUnsent(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		createGigOnOtherSong(f)
 
 		sendProject(f, nil)
@@ -42,7 +42,7 @@ func TestSendWritesMixAndLeavesRoutingAndVTracksUnsent(t *testing.T) {
 }
 
 func TestSendOfEverythingNeverArmsTrack(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		createGigOnOtherSong(f)
 
 		sendProject(f, []string{"faders", "mutes", "eq", "dynamics", "sends", "effects", "routing", "vTracks"})
@@ -54,7 +54,7 @@ func TestSendOfEverythingNeverArmsTrack(t *testing.T) {
 }
 
 func TestPartialSendKeepsStoredMix(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		id := createGigOnOtherSong(f)
 
 		sendProject(f, []string{"routing"})
@@ -64,7 +64,7 @@ func TestPartialSendKeepsStoredMix(t *testing.T) {
 }
 
 func TestCancelledSendKeepsStoredMix(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		id := createGigOnOtherSong(f)
 		expected := loadProject(t, f, id).Mix
 		f.Engineer.Call("project", payload{"action": "send"})
@@ -77,7 +77,7 @@ func TestCancelledSendKeepsStoredMix(t *testing.T) {
 }
 
 func TestUndoneSendKeepsStoredMix(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		id := createGigOnOtherSong(f)
 		sendProject(f, nil)
 
@@ -91,7 +91,7 @@ func TestUndoneSendKeepsStoredMix(t *testing.T) {
 }
 
 func TestKeepingConsoleMixStoresEarlierOneAsScene(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		id := createGigOnOtherSong(f)
 
 		f.Engineer.Call("project", payload{"action": "keepConsole"})
@@ -105,7 +105,7 @@ func TestKeepingConsoleMixStoresEarlierOneAsScene(t *testing.T) {
 func TestSendingMarkersAddsMissingOnesAndDeletesNone(t *testing.T) {
 	verse, bridge := recordertest.Marker{Time: 30000, Name: "Verse"}, recordertest.Marker{Time: 90000, Name: "Bridge"}
 	options := bridgetest.Options{Prepare: func(c *consoletest.Console) { recordertest.Attach(c, verse) }}
-	projecttest.Run(t, options, func(t *testing.T, f *fixture) {
+	projecttest.RunWithOptions(t, options, func(t *testing.T, f *fixture) {
 		f.CreateProject("Gig")
 		f.WaitForSync()
 		otherRecorder := recordertest.Attach(f.Console, bridge)

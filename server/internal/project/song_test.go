@@ -29,7 +29,7 @@ func loadSong(f *fixture, name string, raw int) {
 
 func TestAnotherSongNeverOverwritesStoredMix(t *testing.T) {
 	for _, delay := range songLoadDelays {
-		run(t, func(t *testing.T, f *fixture) {
+		projecttest.Run(t, func(t *testing.T, f *fixture) {
 			id := f.CreateProject("Gig")
 			expected := loadProject(t, f, id).Mix
 			bridgetest.Wait(delay)
@@ -46,7 +46,7 @@ func TestAnotherSongNeverOverwritesStoredMix(t *testing.T) {
 func TestMarkersOfProjectAreMissingFromAnotherSong(t *testing.T) {
 	options := bridgetest.Options{Prepare: func(c *consoletest.Console) { recordertest.Attach(c, recordertest.Marker{Time: 30000, Name: "Verse"}) }}
 	for _, delay := range songLoadDelays {
-		projecttest.Run(t, options, func(t *testing.T, f *fixture) {
+		projecttest.RunWithOptions(t, options, func(t *testing.T, f *fixture) {
 			f.CreateProject("Gig")
 			f.Settle()
 			bridgetest.Wait(delay)
@@ -60,7 +60,7 @@ func TestMarkersOfProjectAreMissingFromAnotherSong(t *testing.T) {
 }
 
 func TestMoveJustBeforeSongChangeIsSaved(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		id := f.CreateProject("Gig")
 		f.Console.MovePanel("inputs.1.fader", -45)
 
@@ -71,7 +71,7 @@ func TestMoveJustBeforeSongChangeIsSaved(t *testing.T) {
 }
 
 func TestLoadingKnownSongOpensItsProject(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		f.CreateProject("Gig")
 		loadSong(f, "Other", -300)
 		f.CreateProject("Rehearsal")
@@ -84,7 +84,7 @@ func TestLoadingKnownSongOpensItsProject(t *testing.T) {
 }
 
 func TestReplugKeepsProjectThatEngineerOpened(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		gigID := f.CreateProject("Gig")
 		loadSong(f, "Other", -300)
 		f.CreateProject("Rehearsal")
@@ -98,7 +98,7 @@ func TestReplugKeepsProjectThatEngineerOpened(t *testing.T) {
 }
 
 func TestProjectFollowsSameSongAgainAfterReplug(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		id := f.CreateProject("Gig")
 		f.Console.Unplug()
 		f.Console.SetRaw("inputs.1.fader", -70)
@@ -111,7 +111,7 @@ func TestProjectFollowsSameSongAgainAfterReplug(t *testing.T) {
 }
 
 func TestRoutingThatConsoleLostStaysInProject(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		id := f.CreateProject("Gig")
 		f.Console.Unplug()
 		f.Console.SetRaw("inputs.1.mainSend", 0)
@@ -124,7 +124,7 @@ func TestRoutingThatConsoleLostStaysInProject(t *testing.T) {
 }
 
 func TestProjectCreatedWithoutConsoleTakesFirstSong(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		f.Console.Unplug()
 		id := f.CreateProject("Gig")
 
@@ -135,7 +135,7 @@ func TestProjectCreatedWithoutConsoleTakesFirstSong(t *testing.T) {
 }
 
 func TestModelWithoutReadBackAsksAfterReconnect(t *testing.T) {
-	projecttest.Run(t, bridgetest.Options{ModelID: "vs-1680"}, func(t *testing.T, f *fixture) {
+	projecttest.RunWithOptions(t, bridgetest.Options{ModelID: "vs-1680"}, func(t *testing.T, f *fixture) {
 		id := f.CreateProject("Gig")
 		f.Engineer.Set("inputs.1.fader", 100)
 		f.Settle()

@@ -1,6 +1,7 @@
 package recall
 
 import (
+	"fmt"
 	"maps"
 	"slices"
 
@@ -81,18 +82,23 @@ func (p *planner) addChain(steps ...*effectStep) {
 		case chain == nil && !step.changesHeader:
 			for _, write := range listSlotWrites(p.link, *step) {
 				if p.addWrite(write.Parameter, snapshot.ScopeEffects, write.Value.Raw) {
-					p.preview.addChange(snapshot.ScopeEffects, p.describeWrite(write.Parameter, write.Value.Raw))
+					p.addEffectChange(step.processor, p.describeWrite(write.Parameter, write.Value.Raw))
 				}
 			}
 		default:
 			chain = append(chain, *step)
 			name := step.processor.PatchName.Path
-			p.preview.addChange(snapshot.ScopeEffects, Change{Path: name, From: p.link.GetView(name), To: step.effect.PresetName})
+			p.addEffectChange(step.processor, Change{Path: name, From: p.link.GetView(name), To: step.effect.PresetName})
 		}
 	}
 	if chain != nil {
 		p.effectChains = append(p.effectChains, chain)
 	}
+}
+
+func (p *planner) addEffectChange(processor *roland.Processor, change Change) {
+	p.preview.addChange(snapshot.ScopeEffects, change)
+	p.effectReturnIDs = appendUnique(p.effectReturnIDs, fmt.Sprintf("fxReturns.%d", processor.Number))
 }
 
 // listSlotWrites returns the stored parameters that the processor accepts now: none unless it runs the stored algorithm.
@@ -111,13 +117,26 @@ func listSlotWrites(link *console.Link, step effectStep) []console.Write {
 	return writes
 }
 
-// runChain runs to its end even after a cancel, so that no effect is left between a preset and the stored state.
+// checkEffectsDuringTake asks before a recall changes an effect during a take. The recorder's guard does
+// not see an algorithm change, which is no part of the edit.
+func (r *Runner) checkEffectsDuringTake(request *hub.Request, planned plan) error {
+	if len(planned.effectReturnIDs) == 0 || request.IsConfirmed || !r.recorder.IsTakeRunning() {
+		return nil
+	}
+	return hub.NewConfirmationError("takeInProgress").With("channelIds", planned.effectReturnIDs).With("count", len(planned.effectReturnIDs))
+}
+
+// runChain starts no step once the run has ended. A step that has started is finished even after a cancel, so that
+// its effect is not left on a preset, unless the console has come to hold another mix.
 func (r *Runner) runChain(active *run, chain []effectStep) {
-	if len(chain) == 0 {
+	if len(chain) == 0 || active.status.State != stateRunning {
 		return
 	}
-	step := chain[0]
+	step, mixGeneration := chain[0], r.mixGeneration
 	finishStep := func(isRead bool) {
+		if r.mixGeneration != mixGeneration {
+			return
+		}
 		writes := listSlotWrites(r.hub.Console, step)
 		edit := hub.Edit{Writes: writes, Class: console.ClassBulk, OwnerID: effectOwnerID, Tag: tag, SkipsHistory: true}
 		if !isRead || len(writes) == 0 || r.hub.Apply(nil, edit) != nil {

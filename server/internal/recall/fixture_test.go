@@ -2,7 +2,6 @@ package recall_test
 
 import (
 	"fmt"
-	"testing"
 
 	"longthrow/server/internal/bridge/bridgetest"
 	"longthrow/server/internal/project/projecttest"
@@ -12,11 +11,6 @@ type (
 	payload = bridgetest.Payload
 	fixture = projecttest.Fixture
 )
-
-func run(t *testing.T, test func(t *testing.T, f *fixture)) {
-	t.Helper()
-	projecttest.Run(t, bridgetest.Options{}, test)
-}
 
 // setAll sets the values, waits for the console to have them, and forgets its messages.
 func setAll(f *fixture, values payload) {

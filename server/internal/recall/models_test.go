@@ -12,7 +12,7 @@ import (
 
 func runOnVS1680(t *testing.T, test func(t *testing.T, f *fixture)) {
 	t.Helper()
-	projecttest.Run(t, bridgetest.Options{ModelID: "vs-1680"}, test)
+	projecttest.RunWithOptions(t, bridgetest.Options{ModelID: "vs-1680"}, test)
 }
 
 func swapConsole(f *fixture, modelID string, effectCount int) {
@@ -67,7 +67,7 @@ func TestPlainRecallSkipsMuteOfTrackWithUnknownStatus(t *testing.T) {
 }
 
 func TestSceneFromAnotherModelSaysWhatItSkips(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		id := f.StoreScene("Verse")
 		swapConsole(f, "vs-1680", 4)
 
@@ -79,7 +79,7 @@ func TestSceneFromAnotherModelSaysWhatItSkips(t *testing.T) {
 }
 
 func TestSceneFromAnotherModelSetsFadersButNoBusOfAnotherKind(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		setAll(f, payload{"tracks.1.fader": 70, "tracks.1.sends.2": 100})
 		id := f.StoreScene("Verse")
 		swapConsole(f, "vs-1680", 4)
@@ -94,7 +94,7 @@ func TestSceneFromAnotherModelSetsFadersButNoBusOfAnotherKind(t *testing.T) {
 }
 
 func TestRecallSkipsProcessorsThatAreNotFitted(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		id := f.StoreScene("Verse")
 		swapConsole(f, "vs-2400cd", 2)
 
@@ -103,7 +103,7 @@ func TestRecallSkipsProcessorsThatAreNotFitted(t *testing.T) {
 }
 
 func TestRecallWritesNothingToModelWithoutMixerAddresses(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		id := f.StoreScene("Verse")
 		swapConsole(f, "vs-2000", 2)
 

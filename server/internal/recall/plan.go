@@ -15,7 +15,9 @@ type plan struct {
 	values map[string]json.RawMessage
 	// effectChains run side by side, each one step after the other.
 	effectChains [][]effectStep
-	preview      Preview
+	// effectReturnIDs lists the return channels of the effects that change.
+	effectReturnIDs []string
+	preview         Preview
 }
 
 // planner builds one plan.

@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"longthrow/server/internal/bridge/bridgetest"
+	"longthrow/server/internal/project/projecttest"
 )
 
 const partOfRecall = 250 * time.Millisecond
@@ -21,7 +22,7 @@ func startLongRecall(f *fixture) {
 }
 
 func TestRecallReportsProgress(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		startLongRecall(f)
 		require.Equal(t, "running", f.GetRecall()["state"])
 		assert.InDelta(t, 0.3, f.GetRecall()["progress"], 0.2)
@@ -33,7 +34,7 @@ func TestRecallReportsProgress(t *testing.T) {
 }
 
 func TestLiveMovesWinOverRecall(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		startLongRecall(f)
 
 		f.Engineer.Set("tracks.24.faderDb", -40)
@@ -47,7 +48,7 @@ func TestLiveMovesWinOverRecall(t *testing.T) {
 }
 
 func TestCancelLeavesUnsentValuesAsConsoleHasThem(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		startLongRecall(f)
 
 		f.Engineer.Call("scene", payload{"action": "cancelRecall"})
@@ -60,7 +61,7 @@ func TestCancelLeavesUnsentValuesAsConsoleHasThem(t *testing.T) {
 }
 
 func TestCancelKeepsLevelOfBusThatStaysMuted(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		id := f.StoreScene("Verse")
 		f.Engineer.Set("aux.1.faderDb", -9)
 		f.Engineer.Set("aux.1.mute", true)
@@ -75,7 +76,7 @@ func TestCancelKeepsLevelOfBusThatStaysMuted(t *testing.T) {
 }
 
 func TestUndoRestoresMixFromBeforeRecall(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		id := f.StoreScene("Verse")
 		selectAlgorithm(f, 1, 2)
 		setAll(f, payload{"inputs.1.faderDb": -7.7, "aux.2.mute": true, "effects.1.params.3": 123, "effects.2.params.3": 45})
@@ -93,7 +94,7 @@ func TestUndoRestoresMixFromBeforeRecall(t *testing.T) {
 }
 
 func TestUndoKeepsMovesMadeAfterRecall(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		id := f.StoreScene("Verse")
 		setAll(f, payload{"inputs.1.faderDb": -10, "inputs.2.faderDb": -10})
 		f.Recall(id, nil)
@@ -106,7 +107,7 @@ func TestUndoKeepsMovesMadeAfterRecall(t *testing.T) {
 }
 
 func TestUndoDuringRecallTakesBackWhatWasSent(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		startLongRecall(f)
 
 		undoRecall(f)
@@ -117,7 +118,7 @@ func TestUndoDuringRecallTakesBackWhatWasSent(t *testing.T) {
 }
 
 func TestUnplugInterruptsRecallAndEndsItsUndo(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		startLongRecall(f)
 
 		f.Console.Unplug()
@@ -129,7 +130,7 @@ func TestUnplugInterruptsRecallAndEndsItsUndo(t *testing.T) {
 }
 
 func TestRecallIsRefusedWhileConsoleIsDisconnected(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		id := f.StoreScene("Verse")
 		f.Console.Unplug()
 

@@ -3,8 +3,9 @@ package recall
 import (
 	"encoding/json"
 
+	"longthrow/server/internal/console"
 	"longthrow/server/internal/hub"
-	"longthrow/server/internal/mixer"
+	"longthrow/server/internal/monitor"
 	"longthrow/server/internal/roland"
 	"longthrow/server/internal/snapshot"
 )
@@ -38,9 +39,9 @@ type run struct {
 	writtenValues     map[*roland.Parameter]roland.Value
 	storedValues      map[string]json.RawMessage
 	writtenAlgorithms map[*roland.Processor]int
-	// heldPaths lists the changed stored values by the path of the parameter that they stand behind.
-	heldPaths map[string][]string
 
+	// ramp raises the levels in headphones once everything else has been sent.
+	ramp                *monitor.Ramp
 	unfinishedStepCount int
 	// totalWork is the most work that remained at any time.
 	totalWork int
@@ -53,17 +54,12 @@ func newRun(h *hub.Hub, target Target, options Options, planned plan) *run {
 		before:            map[snapshot.Kind]snapshot.Snapshot{},
 		writtenValues:     map[*roland.Parameter]roland.Value{},
 		writtenAlgorithms: map[*roland.Processor]int{},
-		heldPaths:         map[string][]string{},
 	}
 	for kind := range target.Snapshots {
 		created.before[kind] = snapshot.Capture(h, kind)
 	}
 	for _, write := range planned.writes {
 		created.writtenValues[write.Parameter] = write.Value
-	}
-	for path := range planned.values {
-		controlPath := mixer.GetControlPath(path)
-		created.heldPaths[controlPath] = append(created.heldPaths[controlPath], path)
 	}
 	for _, chain := range planned.effectChains {
 		for _, step := range chain {
@@ -82,6 +78,19 @@ func (r *run) hasChanges() bool {
 func (r *run) isUndoable(parameter *roland.Parameter, current roland.Value) bool {
 	written, wasWritten := r.writtenValues[parameter]
 	return wasWritten && written == current
+}
+
+// hasEarlierValue reports whether a parameter of the mix is as it was before the run, known or not.
+func (r *run) hasEarlierValue(link *console.Link, parameter *roland.Parameter) bool {
+	earlierRaw, wasKnown := r.before[snapshot.KindMix].GetRaw(parameter)
+	current, isKnown := link.GetValue(parameter)
+	return isKnown == wasKnown && (!isKnown || current.Raw == earlierRaw)
+}
+
+// wasMovedSince reports whether parameter, unless it is nil, has neither the run's value nor its earlier one.
+func (r *run) wasMovedSince(link *console.Link, parameter *roland.Parameter) bool {
+	current, _ := link.GetValue(parameter)
+	return parameter != nil && !r.isUndoable(parameter, current) && !r.hasEarlierValue(link, parameter)
 }
 
 func (r *run) isValueUndoable(path string, current json.RawMessage) bool {

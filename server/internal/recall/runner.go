@@ -13,7 +13,7 @@ import (
 	"longthrow/server/internal/eventloop"
 	"longthrow/server/internal/hub"
 	"longthrow/server/internal/monitor"
-	"longthrow/server/internal/snapshot"
+	"longthrow/server/internal/recorder"
 )
 
 const (
@@ -33,16 +33,18 @@ type Runner struct {
 	hub      *hub.Hub
 	effects  *effect.Service
 	monitors *monitor.Service
+	recorder *recorder.Service
 	timer    *eventloop.Timer
 	// last is nil before the first recall.
 	last *run
+	// mixGeneration increases whenever the console may have come to hold another mix.
+	mixGeneration int
 }
 
 // NewRunner returns a runner that follows the console link.
-func NewRunner(h *hub.Hub, effects *effect.Service, monitors *monitor.Service) *Runner {
-	r := &Runner{hub: h, effects: effects, monitors: monitors}
+func NewRunner(h *hub.Hub, effects *effect.Service, monitors *monitor.Service, recorderService *recorder.Service) *Runner {
+	r := &Runner{hub: h, effects: effects, monitors: monitors, recorder: recorderService}
 	r.timer = h.Loop.NewTimer(r.updateProgress)
-	h.Console.ObserveChanges(r.restoreHeldValues)
 	h.Console.ObserveEvents(r.followLink)
 	return r
 }
@@ -66,8 +68,7 @@ func (r *Runner) IsRunning() bool {
 // Cancel drops the unsent writes of the running recall, if any. What was sent can still be undone.
 func (r *Runner) Cancel() {
 	if r.IsRunning() {
-		r.hub.Console.CancelWrites(console.ClassBulk, mixOwnerID)
-		r.finish(stateCancelled)
+		r.abort(stateCancelled)
 	}
 }
 
@@ -91,12 +92,17 @@ func (r *Runner) Undo(request *hub.Request) error {
 
 func (r *Runner) start(request *hub.Request, target Target, options Options, undone *run) (Preview, error) {
 	planned, err := r.buildPlan(target, options, undone)
+	if err == nil {
+		err = r.checkEffectsDuringTake(request, planned)
+	}
 	if err != nil {
 		return Preview{}, err
 	}
 	started := newRun(r.hub, target, options, planned)
+	writes, ramp := r.monitors.SplitIncreases(planned.writes)
+	started.ramp = ramp
 	edit := hub.Edit{
-		Writes: planned.writes, Values: map[string]any{},
+		Writes: writes, Values: map[string]any{},
 		Class: console.ClassBulk, OwnerID: mixOwnerID, Tag: tag, IsIndirect: true, SkipsHistory: true,
 	}
 	for path, value := range planned.values {
@@ -106,6 +112,7 @@ func (r *Runner) start(request *hub.Request, target Target, options Options, und
 		return Preview{}, err
 	}
 	if r.IsRunning() {
+		r.last.ramp.Stop()
 		r.finish(stateCancelled)
 	}
 	started.status = status{ID: uuid.NewString(), Kind: target.Kind, Name: target.Name, State: stateRunning, CanUndo: undone == nil && started.hasChanges()}
@@ -120,6 +127,9 @@ func (r *Runner) start(request *hub.Request, target Target, options Options, und
 func (r *Runner) updateProgress() {
 	link, active := r.hub.Console, r.last
 	remainingWork := link.CountPending(console.ClassBulk, mixOwnerID) + link.CountPending(console.ClassBulk, effectOwnerID) + active.unfinishedStepCount*effectStepWork
+	if remainingWork == 0 {
+		remainingWork = active.ramp.Advance()
+	}
 	if remainingWork == 0 {
 		active.status.Progress = 1
 		r.finish(stateDone)
@@ -144,33 +154,16 @@ func (r *Runner) publishStatus() {
 	r.hub.State.Publish(statusPath, r.last.status)
 }
 
-// restoreHeldValues takes back what was stored for a write that is never sent, such as the level of a bus that stays muted.
-func (r *Runner) restoreHeldValues(changes []console.Change) {
-	if !r.IsRunning() {
-		return
-	}
-	values := map[string]any{}
-	for _, change := range changes {
-		if change.Source != console.SourceRevert {
-			continue
-		}
-		for _, path := range r.last.heldPaths[change.Parameter.Path] {
-			values[path] = r.last.before[snapshot.KindMix].Values[path]
-		}
-	}
-	r.hub.Values.Set(values)
-}
-
 // followLink ends a recall, and the chance to undo it, once the console may hold another mix.
 func (r *Runner) followLink(event console.Event) {
 	isMixReplaced := event.Kind == console.EventSyncStarted && event.Reason != console.ReasonOwnerRequest
 	if r.last == nil || !isMixReplaced && event.Kind != console.EventLost {
 		return
 	}
+	r.mixGeneration++
 	r.last.status.CanUndo = false
 	if r.IsRunning() {
-		r.hub.Console.CancelWrites(console.ClassBulk, mixOwnerID)
-		r.finish(stateInterrupted)
+		r.abort(stateInterrupted)
 	}
 	r.publishStatus()
 }

@@ -49,7 +49,11 @@ func (p *planner) addGroupValue(path, groupID string, scope snapshot.Scope, valu
 // addValue plans the stored value and returns true, unless it is the current one or an undo must leave it.
 func (p *planner) addValue(path string, value json.RawMessage) bool {
 	current := p.hub.Values.GetJSON(path)
-	if snapshot.IsSameValue(current, value) || p.undone != nil && !p.undone.isValueUndoable(path, current) {
+	if snapshot.IsSameValue(current, value) {
+		return false
+	}
+	control := p.profile.FindParameter(mixer.GetControlPath(path))
+	if p.undone != nil && (!p.undone.isValueUndoable(path, current) || p.undone.wasMovedSince(p.link, control)) {
 		return false
 	}
 	p.values[path] = value
@@ -70,12 +74,13 @@ func newAuxState(raw int, mutedLevel json.RawMessage) auxState {
 }
 
 // addAuxFader takes the bus's level from the scope of faders and its mute from the scope of mutes.
+// Only the engineer ends "Mute all headphones".
 func (p *planner) addAuxFader(fader *roland.Parameter, storedRaw int, storedValues map[string]json.RawMessage) {
 	heldPath := mixer.GetMutedLevelPath(fader)
 	currentValue, isKnown := p.link.GetValue(fader)
 	current := newAuxState(currentValue.Raw, p.hub.Values.GetJSON(heldPath))
 	target := newAuxState(storedRaw, storedValues[heldPath])
-	if !p.options.Includes(snapshot.ScopeMutes) {
+	if !p.options.Includes(snapshot.ScopeMutes) || slices.Contains(p.monitors.ListMutedBuses(), fader.Number) {
 		target.isMuted = current.isMuted
 	}
 	if !p.options.Includes(snapshot.ScopeFaders) {

@@ -14,7 +14,7 @@ import (
 
 func runWithRecorder(t *testing.T, test func(t *testing.T, f *fixture)) {
 	t.Helper()
-	projecttest.Run(t, bridgetest.Options{Prepare: func(c *consoletest.Console) { recordertest.Attach(c) }}, test)
+	projecttest.RunWithOptions(t, bridgetest.Options{Prepare: func(c *consoletest.Console) { recordertest.Attach(c) }}, test)
 }
 
 func recallConsoleScene(f *fixture, number int, isConfirmed bool) payload {
@@ -36,7 +36,7 @@ func TestEachModelRecallsItsLastSceneAndNoHigherOne(t *testing.T) {
 		sceneCount int
 		message    string
 	}{{"vs-2480", 100, "CF 63"}, {"vs-2400cd", 100, "CF 63"}, {"vs-2000", 96, "CF 5F"}, {"vs-1680", 8, "CF 07"}, {"vs-890", 8, "CF 07"}} {
-		projecttest.Run(t, bridgetest.Options{ModelID: model.id, EffectCount: 2}, func(t *testing.T, f *fixture) {
+		projecttest.RunWithOptions(t, bridgetest.Options{ModelID: model.id, EffectCount: 2}, func(t *testing.T, f *fixture) {
 			assert.Equal(t, "invalid_request", recallConsoleScene(f, model.sceneCount+1, true)["error"], model.id)
 			recallConsoleScene(f, model.sceneCount, true)
 			f.Settle()
@@ -47,7 +47,7 @@ func TestEachModelRecallsItsLastSceneAndNoHigherOne(t *testing.T) {
 }
 
 func TestConsoleRecallAsksFirstAndNamesMusicians(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		f.ClaimBus("Drummer", 5)
 
 		response := recallConsoleScene(f, 1, false)
@@ -60,7 +60,7 @@ func TestConsoleRecallAsksFirstAndNamesMusicians(t *testing.T) {
 }
 
 func TestConsoleRecallReadsNewMixAndKeepsEarlierOne(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		recallConsoleScene(f, 2, true)
 		f.Console.SetRaw("tracks.24.fader", -60)
 		f.WaitForSync()
@@ -91,13 +91,13 @@ func TestConsoleRecallIsRefusedDuringTake(t *testing.T) {
 
 func TestConsoleRecallIsRefusedWhileConsoleIgnoresProgramChange(t *testing.T) {
 	ignoreScenes := func(c *consoletest.Console) { c.SetView("settings.sceneProgramChange", "Off") }
-	projecttest.Run(t, bridgetest.Options{Prepare: ignoreScenes}, func(t *testing.T, f *fixture) {
+	projecttest.RunWithOptions(t, bridgetest.Options{Prepare: ignoreScenes}, func(t *testing.T, f *fixture) {
 		assert.Equal(t, "console_setting", recallConsoleScene(f, 1, true)["error"])
 	})
 }
 
 func TestConsoleSceneLabelSurvivesRestart(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		f.Engineer.Set("consoleScenes.3.label", " No drums ")
 
 		f.Restart()
@@ -107,7 +107,7 @@ func TestConsoleSceneLabelSurvivesRestart(t *testing.T) {
 }
 
 func TestInvalidLabelOrSafeChannelIsRefused(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		assert.Equal(t, "unknown_path", f.Engineer.TrySet("consoleScenes.101.label", "Encore"))
 		assert.Equal(t, "invalid_request", f.Engineer.TrySet("consoleScenes.1.label", 7))
 		assert.Equal(t, "invalid_request", f.Engineer.TrySet("safeChannelIds", []string{"owner.consents"}))

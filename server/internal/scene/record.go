@@ -7,6 +7,8 @@ import (
 	"slices"
 	"time"
 
+	"github.com/google/uuid"
+
 	"longthrow/server/internal/hub"
 	"longthrow/server/internal/snapshot"
 )
@@ -26,6 +28,7 @@ const (
 	ReasonSongChange   Reason = "songChange"
 	ReasonConsoleScene Reason = "consoleScene"
 	ReasonProjectMix   Reason = "projectMix"
+	ReasonBackup       Reason = "backup"
 )
 
 var automaticNames = map[Reason]string{
@@ -33,6 +36,7 @@ var automaticNames = map[Reason]string{
 	ReasonSongChange:   "Before song change",
 	ReasonConsoleScene: "Before console scene",
 	ReasonProjectMix:   "Earlier project mix",
+	ReasonBackup:       "Mix at backup",
 }
 
 // Summary is a scene without its values.
@@ -69,6 +73,11 @@ type Repository interface {
 	// OrderScenes gives each scene its index in ids as its position.
 	OrderScenes(ctx context.Context, ids []string) error
 	DeleteScene(ctx context.Context, id string) error
+}
+
+// NewAutomaticScene returns a scene that has no project and no snapshot yet.
+func NewAutomaticScene(reason Reason, createdAt time.Time) Scene {
+	return Scene{Summary: Summary{ID: uuid.NewString(), Name: automaticNames[reason], CreatedAt: createdAt, AutomaticReason: reason}}
 }
 
 // DecodeSnapshot returns the scene's values.

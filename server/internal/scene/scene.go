@@ -75,9 +75,7 @@ func (s *Service) SetList(summaries []Summary) {
 
 // StoreAutomatic stores mix in the open project, ahead of every later save.
 func (s *Service) StoreAutomatic(reason Reason, mix snapshot.Snapshot) {
-	record := s.newScene(automaticNames[reason])
-	record.AutomaticReason = reason
-	s.createScene(record, mix, func(_ any, err error) {
+	s.createScene(NewAutomaticScene(reason, time.Now()), mix, func(_ any, err error) {
 		if err != nil {
 			s.hub.ReportProblem(hub.CodeStorageFailed, err.Error())
 		}
@@ -87,16 +85,15 @@ func (s *Service) StoreAutomatic(reason Reason, mix snapshot.Snapshot) {
 func (s *Service) storeScene(_ *hub.Request, p payload, respond hub.Respond) error {
 	name, err := hub.CleanRequiredName(p.Name)
 	if err == nil {
-		s.Tracker.AwaitMix(func(mix snapshot.Snapshot) { s.createScene(s.newScene(name), mix, respond) })
+		s.Tracker.AwaitMix(func(mix snapshot.Snapshot) {
+			s.createScene(Scene{Summary: Summary{ID: uuid.NewString(), Name: name, CreatedAt: time.Now()}}, mix, respond)
+		})
 	}
 	return err
 }
 
-func (s *Service) newScene(name string) Scene {
-	return Scene{Summary: Summary{ID: uuid.NewString(), Name: name, CreatedAt: time.Now()}, ProjectID: s.hub.GetProjectID()}
-}
-
 func (s *Service) createScene(record Scene, mix snapshot.Snapshot, respond hub.Respond) {
+	record.ProjectID = s.hub.GetProjectID()
 	s.changeScenes(map[string]string{"id": record.ID}, respond, func(ctx context.Context) error {
 		if err := record.SetSnapshot(mix); err != nil {
 			return err

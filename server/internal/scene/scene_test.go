@@ -20,11 +20,6 @@ type (
 	fixture = projecttest.Fixture
 )
 
-func run(t *testing.T, test func(t *testing.T, f *fixture)) {
-	t.Helper()
-	projecttest.Run(t, bridgetest.Options{}, test)
-}
-
 // changeWhileUnplugged sets a fader that the bridge finds only when it reads the console again.
 func changeWhileUnplugged(f *fixture, raw int) {
 	f.Console.Unplug()
@@ -33,7 +28,7 @@ func changeWhileUnplugged(f *fixture, raw int) {
 }
 
 func TestSceneStoredBeforeAnyProjectSurvivesRestart(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		id := f.StoreScene("Verse")
 
 		f.Restart()
@@ -43,7 +38,7 @@ func TestSceneStoredBeforeAnyProjectSurvivesRestart(t *testing.T) {
 }
 
 func TestSceneNameIsRequiredAndLimited(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		for name, code := range map[string]string{" ": "name_required", strings.Repeat("鼓", 61): "limit_reached"} {
 			assert.Equal(t, code, f.Engineer.Request("scene", payload{"action": "store", "name": name})["error"])
 		}
@@ -52,7 +47,7 @@ func TestSceneNameIsRequiredAndLimited(t *testing.T) {
 }
 
 func TestMusicianCannotRecallScene(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		response := f.Join(hub.Musician, "musician").Request("scene", payload{"action": "recall", "id": f.StoreScene("Verse")})
 
 		assert.Equal(t, "forbidden", response["error"])
@@ -60,7 +55,7 @@ func TestMusicianCannotRecallScene(t *testing.T) {
 }
 
 func TestUnknownSceneIsNotFound(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		for _, action := range []string{"recall", "preview", "overwrite", "rename", "move", "delete"} {
 			assert.Equal(t, "not_found", f.Engineer.Request("scene", payload{"action": action, "id": "missing", "name": "Verse"})["error"], action)
 		}
@@ -68,7 +63,7 @@ func TestUnknownSceneIsNotFound(t *testing.T) {
 }
 
 func TestOverwriteReplacesValues(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		id := f.StoreScene("Verse")
 		f.Engineer.Set("inputs.1.faderDb", -5)
 
@@ -81,7 +76,7 @@ func TestOverwriteReplacesValues(t *testing.T) {
 }
 
 func TestMoveRenameAndDeleteShowInList(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		introID, verseID, chorusID := f.StoreScene("Intro"), f.StoreScene("Verse"), f.StoreScene("Chorus")
 
 		f.Engineer.Call("scene", payload{"action": "move", "id": chorusID, "index": 0})
@@ -94,7 +89,7 @@ func TestMoveRenameAndDeleteShowInList(t *testing.T) {
 }
 
 func TestStoreDuringSyncWaitsForWholeMix(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		f.Console.SetRaw("tracks.24.fader", -240)
 		f.Hub.Loop.Call(func() { assert.NoError(t, f.Hub.Console.Resync(console.ReasonOwnerRequest)) })
 
@@ -105,7 +100,7 @@ func TestStoreDuringSyncWaitsForWholeMix(t *testing.T) {
 }
 
 func TestStoreWhileUnpluggedHoldsLastMix(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		f.Engineer.Set("inputs.1.faderDb", -8)
 		f.Settle()
 		f.Console.Unplug()
@@ -119,7 +114,7 @@ func TestStoreWhileUnpluggedHoldsLastMix(t *testing.T) {
 }
 
 func TestResyncThatReplacesMixStoresItAsAutomaticScene(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		changeWhileUnplugged(f, -300)
 		assert.Equal(t, []string{"resync"}, f.ListField("scenes", "automaticReason"))
 
@@ -130,7 +125,7 @@ func TestResyncThatReplacesMixStoresItAsAutomaticScene(t *testing.T) {
 }
 
 func TestResyncThatChangesNothingStoresNoScene(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		changeWhileUnplugged(f, 0)
 
 		assert.Empty(t, f.ListNames("scenes"))
@@ -138,7 +133,7 @@ func TestResyncThatChangesNothingStoresNoScene(t *testing.T) {
 }
 
 func TestPanelRecallStoresWholeEarlierMix(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		expected := f.Console.TakeSnapshot()
 		for number := 1; number <= 24; number++ {
 			f.Console.SetRaw(fmt.Sprintf("inputs.%d.fader", number), -100)
@@ -153,7 +148,7 @@ func TestPanelRecallStoresWholeEarlierMix(t *testing.T) {
 }
 
 func TestOnlyTwentyAutomaticScenesAreKeptBesideRenamedOne(t *testing.T) {
-	run(t, func(t *testing.T, f *fixture) {
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
 		changeWhileUnplugged(f, -500)
 		f.Engineer.Call("scene", payload{"action": "rename", "id": f.ListField("scenes", "id")[0], "name": "Keeper"})
 

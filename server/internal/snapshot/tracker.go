@@ -73,14 +73,19 @@ func (t *Tracker) ReleaseHold() {
 // AwaitMix calls use with the console's mix: now, or once a running sync has ended.
 // While the console is disconnected, that is the last mix that was read in full.
 func (t *Tracker) AwaitMix(use func(Snapshot)) {
-	switch {
-	case t.isSynced:
-		use(Capture(t.hub, KindMix))
-	case t.hub.Console.State() == console.StateDisconnected:
-		use(t.pending.PreviousMix)
-	default:
+	if t.isSynced || t.hub.Console.State() == console.StateDisconnected {
+		use(t.CaptureLastMix())
+	} else {
 		t.mixWaiters = append(t.mixWaiters, use)
 	}
+}
+
+// CaptureLastMix returns the current mix, or the last one that was read in full while IsSynced is false.
+func (t *Tracker) CaptureLastMix() Snapshot {
+	if t.isSynced {
+		return Capture(t.hub, KindMix)
+	}
+	return t.pending.PreviousMix
 }
 
 // ObserveChanges registers observer for whenever Capture may return something else.

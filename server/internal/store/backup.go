@@ -37,6 +37,9 @@ func (s *Store) ReplaceArchive(ctx context.Context, records iter.Seq2[backup.Rec
 				return fmt.Errorf("restore a record: %w", err)
 			}
 		}
+		if err := deleteOldAutomaticScenes(tx); err != nil {
+			return err
+		}
 		return saveValues(tx, values)
 	})
 }
@@ -48,7 +51,7 @@ func insertRecord(tx *gorm.DB, record backup.Record) error {
 	case record.RoutingProfile != nil:
 		return tx.Create(new(newRoutingProfileRow(*record.RoutingProfile))).Error
 	case record.MonitorMix != nil:
-		return tx.Create(new(newMonitorMix(*record.MonitorMix))).Error
+		return tx.Create(new(newMonitorMixRow(*record.MonitorMix))).Error
 	default:
 		return tx.Create(newProjectRow(*record.Project)).Error
 	}
@@ -73,5 +76,5 @@ func (a archive) VisitRoutingProfiles(projectID string, visit func(routing.Profi
 
 func (a archive) VisitMonitorMixes(projectID string, visit func(monitor.Mix) error) error {
 	selection := a.tx.Where(inProject, projectID).Order(monitorMixOrder)
-	return visitRows(a.tx, selection, func(row monitorMix) error { return visit(row.toMix()) })
+	return visitRows(a.tx, selection, func(row monitorMix) error { return visit(row.convertToMix()) })
 }

@@ -23,14 +23,14 @@ type monitorMix struct {
 	Balance   monitor.Balance `gorm:"serializer:json"`
 }
 
-func newMonitorMix(mix monitor.Mix) monitorMix {
+func newMonitorMixRow(mix monitor.Mix) monitorMix {
 	return monitorMix{
 		ID: mix.ID, ProjectID: mix.ProjectID, Owner: mix.Owner, Name: mix.Name,
 		AuxBusID: mix.AuxBusID, SavedAtMs: mix.SavedAt.UnixMilli(), Balance: mix.Balance,
 	}
 }
 
-func (row monitorMix) toMix() monitor.Mix {
+func (row monitorMix) convertToMix() monitor.Mix {
 	return monitor.Mix{
 		ID: row.ID, ProjectID: row.ProjectID, Owner: row.Owner, Name: row.Name,
 		AuxBusID: row.AuxBusID, SavedAt: time.UnixMilli(row.SavedAtMs).UTC(), Balance: row.Balance,
@@ -41,14 +41,14 @@ func (row monitorMix) toMix() monitor.Mix {
 func (s *Store) ListMonitorMixes(ctx context.Context, projectID string) ([]monitor.Mix, error) {
 	var rows []monitorMix
 	err := s.read(ctx, func(tx *gorm.DB) error {
-		return tx.Omit("balance").Where("project_id = ?", projectID).Order(monitorMixOrder).Find(&rows).Error
+		return tx.Omit("balance").Where(inProject, projectID).Order(monitorMixOrder).Find(&rows).Error
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list monitor mixes of project %q: %w", projectID, err)
 	}
 	mixes := make([]monitor.Mix, len(rows))
 	for index, row := range rows {
-		mixes[index] = row.toMix()
+		mixes[index] = row.convertToMix()
 	}
 	return mixes, nil
 }
@@ -62,26 +62,29 @@ func (s *Store) FindMonitorMix(ctx context.Context, id string) (monitor.Mix, boo
 	if len(rows) == 0 {
 		return monitor.Mix{}, false, nil
 	}
-	return rows[0].toMix(), true, nil
+	return rows[0].convertToMix(), true, nil
 }
 
-// CreateMonitorMix stores mix unless check refuses the owners of the stored mixes, one entry a mix.
-func (s *Store) CreateMonitorMix(ctx context.Context, mix monitor.Mix, check func(owners []string) error) error {
-	return s.write(ctx, func(tx *gorm.DB) error {
+// CreateMonitorMix stores mix, unless monitor.CheckMixLimits refuses it.
+func (s *Store) CreateMonitorMix(ctx context.Context, mix monitor.Mix) error {
+	return s.write(ctx, func(tx *gorm.DB) (err error) {
 		var owners []string
 		if err := tx.Model(&monitorMix{}).Pluck("owner", &owners).Error; err != nil {
 			return fmt.Errorf("list owners of monitor mixes: %w", err)
 		}
-		if err := check(owners); err != nil {
+		if err := monitor.CheckMixLimits(append(owners, mix.Owner)); err != nil {
 			return err
 		}
-		return tx.Create(new(newMonitorMix(mix))).Error
+		if mix.ProjectID, err = resolveProjectID(tx, mix.ProjectID); err != nil {
+			return err
+		}
+		return tx.Create(new(newMonitorMixRow(mix))).Error
 	})
 }
 
 // UpdateMonitorMix replaces the stored mix that has mix.ID, if any.
 func (s *Store) UpdateMonitorMix(ctx context.Context, mix monitor.Mix) error {
-	return s.write(ctx, func(tx *gorm.DB) error { return tx.Select("*").Updates(new(newMonitorMix(mix))).Error })
+	return s.write(ctx, func(tx *gorm.DB) error { return tx.Select("*").Updates(new(newMonitorMixRow(mix))).Error })
 }
 
 // DeleteMonitorMix deletes the mix that has id, if any.

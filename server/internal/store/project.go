@@ -9,10 +9,14 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"longthrow/server/internal/hub"
 	"longthrow/server/internal/project"
 )
 
-const inProject = "project_id = ?"
+const (
+	inProject          = "project_id = ?"
+	newestProjectFirst = "updated_at_ms DESC, rowid DESC"
+)
 
 // projectTables are those whose rows belong to a project through project_id.
 var projectTables = []string{"scenes", "routing_profiles", "monitor_mixes"}
@@ -47,7 +51,7 @@ func (row projectRow) convertToProject() project.Project {
 func (s *Store) ListProjects(ctx context.Context) ([]project.Summary, error) {
 	var rows []projectRow
 	err := s.read(ctx, func(tx *gorm.DB) error {
-		return tx.Omit("content").Order("updated_at_ms DESC, rowid DESC").Find(&rows).Error
+		return tx.Omit("content").Order(newestProjectFirst).Find(&rows).Error
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list projects: %w", err)
@@ -133,6 +137,17 @@ func (s *Store) DeleteProject(ctx context.Context, id string) error {
 		}
 		return nil
 	})
+}
+
+// resolveProjectID returns id if that project exists. A record that was saved while a project was being created,
+// deleted or restored names one that does not, and joins the project that opens next. It returns "" if there is none.
+func resolveProjectID(tx *gorm.DB, id string) (resolvedID string, err error) {
+	const query = `SELECT id FROM projects
+		ORDER BY id = ? DESC, json_quote(id) IS (SELECT value FROM stored_values WHERE path = ?) DESC, ` + newestProjectFirst + ` LIMIT 1`
+	if err := tx.Raw(query, id, hub.ProjectIDPath).Scan(&resolvedID).Error; err != nil {
+		return "", fmt.Errorf("resolve project id %q: %w", id, err)
+	}
+	return resolvedID, nil
 }
 
 // insertProject stores record unless it, with the stored rows and those counted in added, exceeds a limit.

@@ -34,7 +34,7 @@ func (r routingProfile) convertToProfile() routing.Profile {
 func (s *Store) ListRoutingProfiles(ctx context.Context, projectID string) ([]routing.Profile, error) {
 	var rows []routingProfile
 	err := s.read(ctx, func(tx *gorm.DB) error {
-		return tx.Omit("patches").Where("project_id = ?", projectID).Order("created_at_ms DESC, rowid DESC").Find(&rows).Error
+		return tx.Omit("patches").Where(inProject, projectID).Order("created_at_ms DESC, rowid DESC").Find(&rows).Error
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list routing profiles of project %q: %w", projectID, err)
@@ -61,8 +61,11 @@ func (s *Store) FindRoutingProfile(ctx context.Context, id string) (routing.Prof
 // CreateRoutingProfile stores profile, or returns false when maxCount profiles exist.
 func (s *Store) CreateRoutingProfile(ctx context.Context, profile routing.Profile, maxCount int) (bool, error) {
 	var count int64
-	err := s.write(ctx, func(tx *gorm.DB) error {
+	err := s.write(ctx, func(tx *gorm.DB) (err error) {
 		if err := tx.Model(&routingProfile{}).Count(&count).Error; err != nil || count >= int64(maxCount) {
+			return err
+		}
+		if profile.ProjectID, err = resolveProjectID(tx, profile.ProjectID); err != nil {
 			return err
 		}
 		return tx.Create(new(newRoutingProfileRow(profile))).Error

@@ -50,7 +50,7 @@ func (row sceneRow) convertToScene() scene.Scene {
 func (s *Store) ListScenes(ctx context.Context, projectID string) ([]scene.Summary, error) {
 	var rows []sceneRow
 	err := s.read(ctx, func(tx *gorm.DB) error {
-		return tx.Omit("snapshot").Where("project_id = ?", projectID).Order("position").Find(&rows).Error
+		return tx.Omit("snapshot").Where(inProject, projectID).Order("position").Find(&rows).Error
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list scenes of project %q: %w", projectID, err)
@@ -78,8 +78,7 @@ func (s *Store) CreateScene(ctx context.Context, record scene.Scene) error {
 		if record.AutomaticReason == "" {
 			return checkSceneCount(tx)
 		}
-		newest := tx.Model(&sceneRow{}).Select("id").Where(isAutomaticScene).Order("created_at_ms DESC, rowid DESC").Limit(scene.MaxAutomaticCount)
-		return tx.Where(isAutomaticScene).Where("id NOT IN (?)", newest).Delete(&sceneRow{}).Error
+		return deleteOldAutomaticScenes(tx)
 	})
 }
 
@@ -111,11 +110,16 @@ func (s *Store) DeleteScene(ctx context.Context, id string) error {
 }
 
 func appendScene(tx *gorm.DB, row sceneRow) error {
-	err := tx.Model(&sceneRow{}).Select("COALESCE(MAX(position) + 1, 0)").Where("project_id = ?", row.ProjectID).Scan(&row.Position).Error
+	err := tx.Model(&sceneRow{}).Select("COALESCE(MAX(position) + 1, 0)").Where(inProject, row.ProjectID).Scan(&row.Position).Error
 	if err != nil {
 		return fmt.Errorf("find the last scene of project %q: %w", row.ProjectID, err)
 	}
 	return tx.Create(&row).Error
+}
+
+func deleteOldAutomaticScenes(tx *gorm.DB) error {
+	newest := tx.Model(&sceneRow{}).Select("id").Where(isAutomaticScene).Order("created_at_ms DESC, rowid DESC").Limit(scene.MaxAutomaticCount)
+	return tx.Where(isAutomaticScene).Where("id NOT IN (?)", newest).Delete(&sceneRow{}).Error
 }
 
 func checkSceneCount(tx *gorm.DB) error {

@@ -2,6 +2,7 @@
 package projecttest
 
 import (
+	"context"
 	"maps"
 	"testing"
 	"time"
@@ -19,8 +20,14 @@ type Fixture struct {
 	Engineer *bridgetest.Client
 }
 
-// Run is bridgetest.Run with an engineer who has joined.
-func Run(t *testing.T, options bridgetest.Options, test func(t *testing.T, f *Fixture)) {
+// Run is RunWithOptions on the default console.
+func Run(t *testing.T, test func(t *testing.T, f *Fixture)) {
+	t.Helper()
+	RunWithOptions(t, bridgetest.Options{}, test)
+}
+
+// RunWithOptions is bridgetest.Run with an engineer who has joined.
+func RunWithOptions(t *testing.T, options bridgetest.Options, test func(t *testing.T, f *Fixture)) {
 	t.Helper()
 	bridgetest.Run(t, options, func(t *testing.T, harness *bridgetest.Harness) {
 		test(t, &Fixture{Harness: harness, Engineer: harness.Join(hub.Engineer, "engineer")})
@@ -96,4 +103,25 @@ func (f *Fixture) ClaimBus(name string, bus int) *bridgetest.Client {
 	musician := f.Join(hub.Musician, name)
 	musician.Call("monitor", bridgetest.Payload{"action": "claim", "auxBusId": bus, "name": name, "meChannelIds": []string{"inputs.1"}})
 	return musician
+}
+
+// DispatchWhileDiskIsBusy sends the requests in order, and lets none reach the database before the last has been handled.
+func (f *Fixture) DispatchWhileDiskIsBusy(requests ...Request) {
+	unblockDisk := make(chan struct{})
+	f.Hub.Loop.Call(func() {
+		f.Hub.Loop.Offload(func(context.Context) error { <-unblockDisk; return nil }, func(error) {})
+	})
+	for _, request := range requests {
+		f.Hub.Dispatch(request.Client.Client, request.Event, []byte(request.Payload), nil)
+	}
+	bridgetest.Wait(0)
+	close(unblockDisk)
+	f.Settle()
+}
+
+// Request is an event with its payload as JSON text.
+type Request struct {
+	Client  *bridgetest.Client
+	Event   string
+	Payload string
 }
