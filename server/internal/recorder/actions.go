@@ -48,7 +48,7 @@ func (s *Service) play(*hub.Request, struct{}) error {
 
 // stop is sent even to a console that is set to ignore it.
 func (s *Service) stop(*hub.Request, struct{}) error {
-	s.failRecord(newRecordCancelledError())
+	s.cancelRecord()
 	return cmp.Or(s.transport.Stop(), s.transport.CheckRemoteControl())
 }
 

@@ -24,7 +24,7 @@ func (s *Service) publishFeeds() {
 	feeds := s.findFeeds()
 	for channelID := range s.publishedFeeds {
 		if !feeds[channelID] {
-			s.hub.State.Publish(channelID+".feedsArmedTrack", false)
+			s.hub.State.Remove(channelID + ".feedsArmedTrack")
 		}
 	}
 	for channelID := range feeds {

@@ -9,8 +9,8 @@ import (
 	"longthrow/server/internal/timecode"
 )
 
-// statableSampleRates are those of the models that do not report theirs.
-var statableSampleRates = []int{32000, 44100, 48000}
+// manualSampleRates are those of the models that do not report theirs.
+var manualSampleRates = []int{32000, 44100, 48000}
 
 type formatPayload struct {
 	SampleRate int    `json:"sampleRate"`
@@ -26,17 +26,17 @@ func (s *Service) stateFormat(_ *hub.Request, payload formatPayload) error {
 	frameRate := timecode.FindRate(payload.FrameRate)
 	hasSampleRate, hasFrameRate := payload.SampleRate != 0, payload.FrameRate != ""
 	switch {
-	case hasSampleRate && !slices.Contains(statableSampleRates, payload.SampleRate), hasFrameRate && !frameRate.IsKnown():
+	case hasSampleRate && !slices.Contains(manualSampleRates, payload.SampleRate), hasFrameRate && !frameRate.IsKnown():
 		return hub.NewError(hub.CodeInvalidRequest, "sampleRate %d or frameRate %.10q is not one of the console's", payload.SampleRate, payload.FrameRate)
 	case hasSampleRate && !s.needsSampleRate(), hasFrameRate && s.link.FindParameter("sync.frameRate") != nil:
 		return hub.NewError(hub.CodeUnsupported, "the %s determines its own rates", s.link.Profile().Name)
 	}
 	if hasSampleRate {
-		s.transport.StateSampleRate(payload.SampleRate)
+		s.transport.SetSampleRate(payload.SampleRate)
 		s.requestMarkerPublish()
 	}
 	if hasFrameRate {
-		s.transport.StateFrameRate(frameRate)
+		s.transport.SetFrameRate(frameRate)
 	}
 	return nil
 }

@@ -15,7 +15,6 @@ const recordBarrierTimeout = 4 * time.Second
 type pendingRecord struct {
 	request       *hub.Request
 	cancelBarrier func()
-	isQueued      bool
 }
 
 // record starts a take once every write that decides what is recorded has been read back. During a take it punches out.
@@ -44,7 +43,6 @@ func (s *Service) passRecordBarrier(isSettled bool) {
 		return
 	}
 	passed := s.pendingRecord
-	passed.isQueued = true
 	err := s.transport.Record(func() {
 		if s.pendingRecord == passed {
 			s.pendingRecord = nil
@@ -57,20 +55,23 @@ func (s *Service) passRecordBarrier(isSettled bool) {
 }
 
 func (s *Service) exitRecord(*hub.Request, struct{}) error {
-	if s.pendingRecord != nil && !s.pendingRecord.isQueued {
-		s.failRecord(newRecordCancelledError())
-	}
+	s.cancelRecord()
 	if err := s.checkCanCommand(); err != nil {
 		return err
 	}
 	return s.transport.ExitRecord()
 }
 
-// failRecord answers the pending Record, if any, with err. The caller deletes a strobe that is already queued.
+func (s *Service) cancelRecord() {
+	s.failRecord(hub.NewError("record_cancelled", "record: cancelled before the strobe was sent"))
+}
+
+// failRecord answers the pending Record, if any, with err, and deletes its strobe if that is queued.
 func (s *Service) failRecord(err error) {
 	if failed := s.pendingRecord; failed != nil {
 		s.pendingRecord = nil
 		failed.cancelBarrier()
+		s.transport.CancelRecord()
 		failed.request.Respond(nil, err)
 		s.requestTransportPublish()
 	}
@@ -85,8 +86,4 @@ func decidesTake(parameter *roland.Parameter) bool {
 
 func newRecordNotReadyError(cause string) error {
 	return hub.NewError("record_not_ready", "record: %s", cause)
-}
-
-func newRecordCancelledError() error {
-	return hub.NewError("record_cancelled", "record: cancelled before the strobe was sent")
 }

@@ -37,7 +37,7 @@ func New(h *hub.Hub) *Service {
 	s.requestTransportPublish = h.Loop.Coalesce(s.publishTransport)
 	s.requestMarkerPublish = h.Loop.Coalesce(s.publishMarkers)
 	s.requestFeedPublish = h.Loop.Coalesce(s.publishFeeds)
-	s.transport = transport.New(h, s.handleTransportChange)
+	s.transport = transport.New(h, s.handleTransportChange, s.cancelRecord)
 	s.markers = markers.New(h.Loop, h.Console, s.requestMarkerPublish)
 
 	h.Console.ObserveChanges(s.handleChanges)
@@ -65,6 +65,10 @@ func (s *Service) handleTransportChange() {
 
 func (s *Service) handleChanges(changes []console.Change) {
 	for _, change := range changes {
+		if decidesTake(change.Parameter) {
+			// A waiting Record was confirmed for the tracks and routing from before this change.
+			s.failRecord(newRecordNotReadyError(change.Parameter.Path + " changed"))
+		}
 		switch change.Parameter.Category {
 		case roland.CategoryRecorder:
 			s.requestTransportPublish()
@@ -78,8 +82,11 @@ func (s *Service) handleChanges(changes []console.Change) {
 }
 
 func (s *Service) handleEvent(linkEvent console.Event) {
-	if linkEvent.Kind == console.EventLost {
+	switch linkEvent.Kind {
+	case console.EventLost:
 		s.failRecord(console.ErrDisconnected)
+	case console.EventSyncStarted:
+		s.failRecord(newRecordNotReadyError("the console is being read again"))
 	}
 	s.requestTransportPublish()
 	s.requestFeedPublish()

@@ -45,7 +45,7 @@ func TestBadRegionsAreRefusedWithTheReason(t *testing.T) {
 		assert.Equal(t, "region_too_short", s.request("setRegion", buildLoop(10, 5))["error"])
 		assert.Equal(t, "time_out_of_range", s.request("setRegion", buildLoop(10, 86400))["error"])
 		assert.Equal(t, "invalid_request", s.request("setRegion", payload{"region": "loop"})["error"])
-		assert.Equal(t, "forbidden", s.engineer.TrySet("transport.loopTo", 5))
+		assert.Equal(t, "region_too_short", s.engineer.TrySet("transport.loopTo", 5))
 		s.Settle()
 		assert.Empty(t, s.listWrites())
 	})
@@ -93,5 +93,18 @@ func TestALostRegionIsResentAsOneDataSet(t *testing.T) {
 
 		assert.Len(t, s.listWrites(), 1)
 		assert.Equal(t, []string{"transport.loopFrom", "transport.loopTo"}, s.Console.ListWrittenPaths())
+	})
+}
+
+func TestOneEndOfARegionIsSettableInBlocks(t *testing.T) {
+	runSession(t, options{}, func(t *testing.T, s *session) {
+		s.engineer.Set("transport.punchOut", 20*blocksPerSecond)
+		s.engineer.Set("transport.punchIn", 10*blocksPerSecond)
+		assert.Equal(t, "region_too_short", s.engineer.TrySet("transport.punchIn", 19.5*blocksPerSecond))
+		assert.Equal(t, "time_out_of_range", s.engineer.TrySet("transport.punchOut", 25*3600*blocksPerSecond))
+		s.Settle()
+
+		assert.Equal(t, 10*blocksPerSecond, s.Console.GetRaw("transport.punchIn"))
+		assert.Equal(t, 20*blocksPerSecond, s.Console.GetRaw("transport.punchOut"))
 	})
 }

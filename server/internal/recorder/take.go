@@ -12,10 +12,16 @@ import (
 const armedStatus = "record"
 
 // IsTakeRunning reports whether the console records, or is about to. Time code cannot
-// tell play from record, so playback with an armed track counts as a take.
+// tell play from record, so playback while a track may be armed counts as a take.
 func (s *Service) IsTakeRunning() bool {
 	state := s.transport.State()
-	return s.pendingRecord != nil || state == transport.Recording || state == transport.Playing && len(s.listArmedTracks()) > 0
+	return s.pendingRecord != nil || state == transport.Recording || state == transport.Playing && s.mayHaveArmedTrack()
+}
+
+// mayHaveArmedTrack is also true while the first sync has not reached the tracks, as after a restart during a take.
+func (s *Service) mayHaveArmedTrack() bool {
+	isUnread := s.link.State() == console.StateSyncing && s.link.Profile().HasFeature("readBack") && !s.areArmedTracksKnown()
+	return isUnread || len(s.listArmedTracks()) > 0
 }
 
 // CheckNoTake returns a recording_in_progress error while IsTakeRunning.
@@ -78,11 +84,14 @@ func (s *Service) listChannelIDs(section string) []string {
 	return channelIDs
 }
 
-// guardTake refuses what would change a running take's tracks, region or routing, and
-// asks before a group, paste or undo changes the sound that is being recorded.
+// guardTake refuses a scene recall and what would change a running take's tracks, region or routing.
+// It asks before a group, paste or undo changes the sound that is being recorded.
 func (s *Service) guardTake(request *hub.Request, edit hub.Edit) error {
 	if !s.IsTakeRunning() {
 		return nil
+	}
+	if isRecall := edit.Class == console.ClassBulk && edit.IsIndirect; isRecall {
+		return s.CheckNoTake()
 	}
 	var reachedIDs []string
 	for _, write := range edit.Writes {

@@ -13,6 +13,8 @@ import (
 const (
 	ownerID   = "transport"
 	locateTag = "locate"
+	recordTag = "record"
+	stopTag   = "stop"
 )
 
 // The MMC information fields.
@@ -28,10 +30,15 @@ func (t *Transport) Send(command midi.MMCCommand) error {
 
 // Record queues the record strobe, and calls onSent once it has left.
 func (t *Transport) Record(onSent func()) error {
-	return t.queueCommand(console.ClassTransport, "", func() {
+	return t.queueCommand(console.ClassTransport, recordTag, func() {
 		t.followCommand(midi.MMCRecordStrobe, nil)
 		onSent()
 	}, midi.MMCRecordStrobe)
+}
+
+// CancelRecord deletes a queued record strobe.
+func (t *Transport) CancelRecord() {
+	t.cancelTagged(recordTag)
 }
 
 // ExitRecord queues the punch-out, after which playback continues.
@@ -62,13 +69,25 @@ func (t *Transport) StoreLocator(number int) error {
 
 // Stop deletes every queued transport command, and repeats until time code stops.
 func (t *Transport) Stop() error {
-	t.link.CancelCommands(func(queued console.Command) bool { return queued.OwnerID == ownerID })
+	t.cancelCommands()
 	t.isTakeEnding = true
 	return t.queueStop()
 }
 
+// cancelCommands deletes every queued command except a Stop.
+func (t *Transport) cancelCommands() {
+	t.link.CancelCommands(func(queued console.Command) bool {
+		return queued.OwnerID == ownerID && queued.Class == console.ClassTransport
+	})
+}
+
+func (t *Transport) cancelTagged(tag string) {
+	t.link.CancelCommands(func(queued console.Command) bool { return queued.OwnerID == ownerID && queued.Tag == tag })
+}
+
 func (t *Transport) queueStop() error {
-	return t.queueCommand(console.ClassStop, "", t.watchStop, midi.MMCStop)
+	t.cancelTagged(stopTag)
+	return t.queueCommand(console.ClassStop, stopTag, t.watchStop, midi.MMCStop)
 }
 
 func (t *Transport) repeatStop() {
@@ -78,10 +97,10 @@ func (t *Transport) repeatStop() {
 
 // watchStop runs when a Stop has left. The state stays until time code confirms it, and the guards with it.
 func (t *Transport) watchStop() {
-	switch {
-	case !t.silenceTimer.IsActive():
+	if !t.silenceTimer.IsActive() {
 		t.enterState(Stopped)
-	case t.CheckRemoteControl() == nil:
+	}
+	if t.CheckRemoteControl() == nil {
 		t.isStopping = true
 		t.stopTimer.Reset(haltDelay)
 	}
@@ -94,12 +113,12 @@ func (t *Transport) confirmStop() {
 	}
 	// Time code may only be late, or about to start: the Stop is repeated if it comes before the silence timeout.
 	t.state = Stopped
-	t.silenceTimer.Reset(silenceTimeout)
+	t.silenceTimer.Reset(max(silenceTimeout, time.Until(t.startDeadline)))
 	t.notify()
 }
 
 func (t *Transport) queueLocate(position Position, data ...byte) error {
-	t.link.CancelCommands(func(queued console.Command) bool { return queued.OwnerID == ownerID && queued.Tag == locateTag })
+	t.cancelTagged(locateTag)
 	return t.queueCommand(console.ClassTransport, locateTag, func() { t.followJump(position) }, midi.MMCLocate, data...)
 }
 

@@ -15,7 +15,7 @@ func (t *Transport) GetSampleRate() int {
 	if profile := t.link.Profile(); profile != nil && profile.SampleRate != 0 {
 		return profile.SampleRate
 	}
-	return t.statedSampleRate
+	return t.manualSampleRate
 }
 
 // GetFrameRate returns the song's time code format, or the zero Rate while it is unknown.
@@ -26,14 +26,14 @@ func (t *Transport) GetFrameRate() timecode.Rate {
 	return timecode.FindRate(t.link.GetText("sync.frameRate"))
 }
 
-// StateSampleRate supplies the rate that the console does not report. It holds until the console reconnects.
-func (t *Transport) StateSampleRate(sampleRate int) {
-	t.statedSampleRate = sampleRate
+// SetSampleRate supplies the rate that the console does not report. It holds until the console reconnects.
+func (t *Transport) SetSampleRate(sampleRate int) {
+	t.manualSampleRate = sampleRate
 	t.notify()
 }
 
-// StateFrameRate supplies the rate that the console does not report. Time code of another type replaces it.
-func (t *Transport) StateFrameRate(rate timecode.Rate) {
+// SetFrameRate supplies the rate that the console does not report. Time code of another type replaces it.
+func (t *Transport) SetFrameRate(rate timecode.Rate) {
 	t.frameRate = rate
 	t.notify()
 }

@@ -7,7 +7,7 @@ import (
 )
 
 func (t *Transport) receiveQuarterFrame(data byte) {
-	t.lastQuarterFrameAt = time.Now()
+	t.lastQuarterFrameAt, t.startDeadline = time.Now(), time.Time{}
 	if !t.state.IsAtPlaySpeed() {
 		if time.Since(t.haltedAt) < haltDelay {
 			return

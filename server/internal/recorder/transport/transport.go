@@ -48,11 +48,13 @@ type Position struct {
 	IsKnown bool
 }
 
-// Transport is the bridge's picture of the console's transport. It runs on the event loop.
+// Transport is the bridge's model of the console's transport. It runs on the event loop.
 type Transport struct {
 	hub    *hub.Hub
 	link   *console.Link
 	notify func()
+	// onPanelStop runs after the console has reported its own STOP button.
+	onPanelStop func()
 
 	state     State
 	position  Position
@@ -61,13 +63,15 @@ type Transport struct {
 	isTakeEnding bool
 
 	frameRate        timecode.Rate
-	statedSampleRate int
+	manualSampleRate int
 
 	decoder            timecode.QuarterFrameDecoder
 	lastQuarterFrameAt time.Time
 	lastNotifiedAt     time.Time
 	haltedAt           time.Time
 	silenceTimer       *eventloop.Timer
+	// startDeadline is when the time code of the last start must have begun. It is zero once it has.
+	startDeadline time.Time
 
 	// isStopping lasts from the bridge's Stop until time code has stayed silent, or something starts the transport.
 	isStopping bool
@@ -75,8 +79,8 @@ type Transport struct {
 }
 
 // New returns a transport that follows the console, and calls notify after anything about it may have changed.
-func New(h *hub.Hub, notify func()) *Transport {
-	t := &Transport{hub: h, link: h.Console, notify: notify, state: Stopped}
+func New(h *hub.Hub, notify, onPanelStop func()) *Transport {
+	t := &Transport{hub: h, link: h.Console, notify: notify, onPanelStop: onPanelStop, state: Stopped}
 	t.silenceTimer = h.Loop.NewTimer(t.handleSilence)
 	t.stopTimer = h.Loop.NewTimer(t.confirmStop)
 	t.link.ObserveMessages(t.receiveMessage)
@@ -108,8 +112,9 @@ func (t *Transport) GetTakeStart() Position {
 func (t *Transport) handleEvent(event console.Event) {
 	isNewSong := event.Kind == console.EventSyncStarted && (event.Reason == console.ReasonConnect || event.Reason == console.ReasonSongChange)
 	if isNewSong {
+		t.cancelCommands()
 		t.position, t.takeStart = Position{}, Position{}
-		t.frameRate, t.statedSampleRate, t.lastQuarterFrameAt = timecode.Rate{}, 0, time.Time{}
+		t.frameRate, t.manualSampleRate, t.lastQuarterFrameAt = timecode.Rate{}, 0, time.Time{}
 	}
 	if isNewSong || event.Kind == console.EventLost {
 		t.position.IsKnown = false
@@ -129,6 +134,10 @@ func (t *Transport) receiveMessage(message midi.Message) {
 		t.receiveQuarterFrame(message[1])
 	} else if command, data, isMMC := midi.DecodeMMC(message); isMMC {
 		t.followCommand(command, data)
+		if command == midi.MMCStop {
+			t.cancelCommands()
+			t.onPanelStop()
+		}
 	} else if reading, isFullFrame := timecode.DecodeFullFrame(message); isFullFrame {
 		t.followJump(t.readPosition(reading))
 	}
@@ -170,6 +179,9 @@ func (t *Transport) enterState(state State) {
 	t.state, t.isStopping = state, false
 	t.stopTimer.Stop()
 	t.silenceTimer.Stop()
+	if state.IsAtPlaySpeed() {
+		t.startDeadline = time.Now().Add(startTimeout)
+	}
 	switch {
 	case state.IsAtPlaySpeed() && t.isTimeCodeExpected():
 		t.silenceTimer.Reset(startTimeout)
@@ -189,6 +201,7 @@ func (t *Transport) followJump(position Position) {
 		t.position.IsKnown = false
 	}
 	if t.state.IsAtPlaySpeed() && t.silenceTimer.IsActive() {
+		t.startDeadline = time.Now().Add(startTimeout)
 		t.silenceTimer.Reset(startTimeout)
 	}
 	t.notify()
