@@ -52,13 +52,13 @@ func New(h *hub.Hub) *Service {
 		for _, path := range paths {
 			s.owners.countChange(path)
 		}
-		if slices.Contains(paths, hub.ProjectIDPath) {
+		if slices.Contains(paths, hub.ProjectIDPath) || slices.Contains(paths, mixer.SourcePath) {
 			s.clearSessions()
 		}
 		s.requestRefresh()
 	})
 	h.Console.ObserveEvents(func(event console.Event) {
-		if event.Kind == console.EventProfileChanged || event.Kind == console.EventSyncStarted && event.Reason == console.ReasonSongChange {
+		if event.Kind == console.EventSyncStarted && event.Reason == console.ReasonSongChange {
 			s.clearSessions()
 		}
 	})

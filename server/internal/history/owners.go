@@ -5,25 +5,25 @@ import (
 	"longthrow/server/internal/mixer"
 )
 
-// tenure is an unbroken run of edits of one control by one session.
-type tenure struct {
+// ownership is an uninterrupted sequence of edits of one control by one session.
+type ownership struct {
 	sessionID string
 }
 
 // owners knows who changed each control last. A recorded change may be reverted only
-// during the tenure in which it was made. A held value shares the tenure of its parameter.
+// during the ownership in which it was made. A held value shares the ownership of its parameter.
 type owners struct {
-	tenures map[string]*tenure
+	ownerships map[string]*ownership
 	// unclaimedCounts holds, by path, the changes of the current task that no edit has claimed.
 	unclaimedCounts map[string]int
 }
 
 func newOwners() *owners {
-	return &owners{tenures: map[string]*tenure{}, unclaimedCounts: map[string]int{}}
+	return &owners{ownerships: map[string]*ownership{}, unclaimedCounts: map[string]int{}}
 }
 
-func (o *owners) getTenure(path string) *tenure {
-	return o.tenures[mixer.GetControlPath(path)]
+func (o *owners) getOwnership(path string) *ownership {
+	return o.ownerships[mixer.GetControlPath(path)]
 }
 
 // countChange notes a change, whose edit, if it has one, is reported later in the same task.
@@ -31,7 +31,7 @@ func (o *owners) countChange(path string) {
 	o.unclaimedCounts[path]++
 }
 
-// claimEdit gives the session every control that the edit set, even to the value that it had. Session "" is nobody.
+// claimEdit gives the session every control that the edit set, even to the value that it had. Session "" means no owner.
 func (o *owners) claimEdit(sessionID string, edit hub.AppliedEdit) {
 	for _, write := range edit.Writes {
 		o.assignControl(write.Parameter.Path, sessionID)
@@ -47,7 +47,7 @@ func (o *owners) claimEdit(sessionID string, edit hub.AppliedEdit) {
 	}
 }
 
-// releaseUnclaimed ends the tenures of the controls that the panel, a read or the bridge itself changed.
+// releaseUnclaimed ends the ownerships of the controls that the panel, a read or the bridge itself changed.
 func (o *owners) releaseUnclaimed() {
 	for path, count := range o.unclaimedCounts {
 		if count > 0 {
@@ -60,8 +60,8 @@ func (o *owners) releaseUnclaimed() {
 func (o *owners) assignControl(path, sessionID string) {
 	controlPath := mixer.GetControlPath(path)
 	if sessionID == "" {
-		delete(o.tenures, controlPath)
-	} else if current := o.tenures[controlPath]; current == nil || current.sessionID != sessionID {
-		o.tenures[controlPath] = &tenure{sessionID}
+		delete(o.ownerships, controlPath)
+	} else if current := o.ownerships[controlPath]; current == nil || current.sessionID != sessionID {
+		o.ownerships[controlPath] = &ownership{sessionID}
 	}
 }

@@ -16,7 +16,7 @@ type entry struct {
 	states [2]roland.Value
 	// isPreviousUnknown marks the first write on a console that cannot be read.
 	isPreviousUnknown bool
-	tenure            *tenure
+	ownership         *ownership
 }
 
 // step is one gesture.
@@ -42,8 +42,8 @@ func (s *step) recordEdit(edit hub.AppliedEdit, o *owners, values *hub.Values) {
 
 // recordEntry keeps the gesture's first previous value, unless the path has been changed from elsewhere since.
 func (s *step) recordEntry(path string, added entry, o *owners) {
-	added.tenure = o.getTenure(path)
-	if earlier, exists := s.entries[path]; exists && earlier.tenure == added.tenure {
+	added.ownership = o.getOwnership(path)
+	if earlier, exists := s.entries[path]; exists && earlier.ownership == added.ownership {
 		added.states[undo], added.isPreviousUnknown = earlier.states[undo], earlier.isPreviousUnknown
 	}
 	if added.states[undo] == added.states[redo] && !added.isPreviousUnknown {
@@ -54,7 +54,7 @@ func (s *step) recordEntry(path string, added entry, o *owners) {
 }
 
 func (e entry) isValid(path string, o *owners) bool {
-	return !e.isPreviousUnknown && e.tenure != nil && e.tenure == o.getTenure(path)
+	return !e.isPreviousUnknown && e.ownership != nil && e.ownership == o.getOwnership(path)
 }
 
 func (s *step) hasValidEntry(o *owners) bool {

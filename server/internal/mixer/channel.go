@@ -73,8 +73,12 @@ func listSection(section string, count int) []channel {
 	return channels
 }
 
+func listDcas() []channel {
+	return listSection(sectionDcas, groupCount)
+}
+
 func listGroups() []channel {
-	return append(listSection(sectionDcas, groupCount), listSection(sectionMuteGroups, groupCount)...)
+	return append(listDcas(), listSection(sectionMuteGroups, groupCount)...)
 }
 
 // listChannels returns the console's channels in the given sections.

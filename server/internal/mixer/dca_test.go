@@ -150,3 +150,26 @@ func TestDcaLeavesAnUnknownLevelAlone(t *testing.T) {
 		f.assertNoWrites()
 	})
 }
+
+func TestSilentDcaRestoresAMemberThatLeftAnotherDca(t *testing.T) {
+	runBridge(t, rawValues{"inputs.1.fader": -60}, func(_ *testing.T, f *fixture) {
+		f.engineer.Set("inputs.1.dcaIds", []int{1, 2})
+		f.engineer.Set("dcas.1.fader", 0)
+		f.engineer.Set("inputs.1.dcaIds", []int{1})
+		f.engineer.Set("dcas.1.faderDb", 0)
+		f.assertConsole(rawValues{"inputs.1.fader": -60})
+	})
+}
+
+func TestMemberStaysSilentWhileAnyOfItsDcasIsSilent(t *testing.T) {
+	runBridge(t, rawValues{"inputs.1.fader": -60}, func(_ *testing.T, f *fixture) {
+		f.engineer.Set("inputs.1.dcaIds", []int{1})
+		f.engineer.Set("dcas.1.fader", 0)
+		f.engineer.Set("dcas.2.fader", 0)
+		f.engineer.Set("inputs.1.dcaIds", []int{1, 2})
+		f.engineer.Set("dcas.2.faderDb", 0)
+		f.assertConsole(rawValues{"inputs.1.fader": roland.SilentLevel})
+		f.engineer.Set("dcas.1.faderDb", 0)
+		f.assertConsole(rawValues{"inputs.1.fader": -60})
+	})
+}

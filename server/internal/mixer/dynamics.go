@@ -38,11 +38,16 @@ func setActiveDynamics(d *draft, c channel, set hub.Set) error {
 	return d.writeView(c.getPath(d.getActiveStage(c)+strings.TrimPrefix(c.getField(set.Path), "dyn.")), set.Value)
 }
 
+// setActiveGain accepts for the expander only the 0 dB that it shows.
 func setActiveGain(d *draft, c channel, set hub.Set) error {
-	if d.getActiveStage(c) == stageExpander {
+	switch {
+	case d.getActiveStage(c) == stageCompressor:
+		return setCompressorGain(d, c, set)
+	case set.Value == 0.0:
+		return nil
+	default:
 		return hub.NewError(hub.CodeUnsupported, "set %s: the expander has no gain", set.Path)
 	}
-	return setCompressorGain(d, c, set)
 }
 
 func setCompressorGain(d *draft, c channel, set hub.Set) error {
@@ -63,9 +68,10 @@ func setAutoGain(d *draft, c channel, set hub.Set) error {
 	return d.writeView(set.Path, set.Value)
 }
 
+// limitCompressorGain also writes a gain within the limit, so that no other engineer's undo can raise it beyond.
 func (d *draft) limitCompressorGain(gain *roland.Parameter) {
-	if raw, _ := d.getRaw(gain); raw > maxGainWithAutoGain {
-		d.writeRaw(gain, maxGainWithAutoGain)
+	if raw, isKnown := d.getRaw(gain); isKnown {
+		d.writeRaw(gain, min(raw, maxGainWithAutoGain))
 	}
 }
 

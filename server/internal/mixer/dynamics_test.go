@@ -70,3 +70,11 @@ func TestFurtherBothModesOfASectionDoNotAsk(t *testing.T) {
 		assert.Equal(t, []any{"inputs.1", "inputs.2"}, f.engineer.Get("bothModeChannelIds"))
 	})
 }
+
+func TestPasteGivesTheActiveFieldsToThePastedMode(t *testing.T) {
+	runBridge(t, nil, func(t *testing.T, f *fixture) {
+		compressorAttack := f.engineer.Get("inputs.1.dyn.comp.attackMs")
+		f.engineer.Call("mixer", buildPaste("inputs.1", map[string]any{"dyn.mode": "exp", "dyn.attackMs": 50, "dyn.gainDb": 0}))
+		assert.Subset(t, f.engineer.GetState(), map[string]any{"inputs.1.dyn.exp.attackMs": 50.0, "inputs.1.dyn.comp.attackMs": compressorAttack})
+	})
+}

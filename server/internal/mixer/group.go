@@ -32,27 +32,41 @@ func getGroupMutePath(group channel) string {
 func (d *draft) listMembers(group channel) []channel {
 	var members []channel
 	for _, c := range d.listChannels(hub.Sections...) {
-		if !slices.Contains(members, c) && slices.Contains(getStoredOrZero[[]int](d, c.getPath(getMembershipField(group))), group.number) {
+		if !slices.Contains(members, c) && d.isAssigned(c, group) {
 			members = append(members, d.listSides(c)...)
 		}
 	}
 	return members
 }
 
-// listMutingGroups returns the DCAs and mute groups that are muting, and that hold c or its link partner.
-func (d *draft) listMutingGroups(c channel) []channel {
-	return slices.DeleteFunc(listGroups(), func(group channel) bool {
-		return !getStoredOrZero[bool](d, getGroupMutePath(group)) || !slices.Contains(d.listMembers(group), c)
-	})
+// isMember reports whether group holds c or its link partner.
+func (d *draft) isMember(c, group channel) bool {
+	return slices.ContainsFunc(d.listSides(c), func(side channel) bool { return d.isAssigned(side, group) })
 }
 
+func (d *draft) isAssigned(c, group channel) bool {
+	return slices.Contains(getStoredOrZero[[]int](d, c.getPath(getMembershipField(group))), group.number)
+}
+
+// listGroupsOf deletes from groups those of which c is not a member.
+func (d *draft) listGroupsOf(c channel, groups []channel) []channel {
+	return slices.DeleteFunc(groups, func(group channel) bool { return !d.isMember(c, group) })
+}
+
+// listMutingGroups returns the DCAs and mute groups that are muting, and of which c is a member.
+func (d *draft) listMutingGroups(c channel) []channel {
+	return d.listGroupsOf(c, slices.DeleteFunc(listGroups(), func(group channel) bool { return !getStoredOrZero[bool](d, getGroupMutePath(group)) }))
+}
+
+// muteByGroup takes an unknown mute for "muted", so that the release never unmutes a channel by guess.
 func (d *draft) muteByGroup(c channel) {
 	mute := d.findMute(c)
 	if mute == nil {
 		return
 	}
 	if !d.isHeld(heldOwnMute, mute) {
-		d.storeValue(heldOwnMute.getPath(mute), d.isMuted(mute))
+		_, isKnown := d.getRaw(mute)
+		d.storeValue(heldOwnMute.getPath(mute), !isKnown || d.isMuted(mute))
 	}
 	d.writeMute(mute, true)
 }
@@ -103,21 +117,6 @@ func setMuteGroupIDs(d *draft, c channel, set hub.Set) error {
 		return newUnsupportedError(set)
 	}
 	return setMembership(d, c, set)
-}
-
-// setDcaIDs moves no fader. A channel that leaves a DCA stays where its fader shows it.
-func setDcaIDs(d *draft, c channel, set hub.Set) error {
-	previousNumbers := getStoredOrZero[[]int](d, set.Path)
-	if err := setMembership(d, c, set); err != nil {
-		return err
-	}
-	numbers := getStoredOrZero[[]int](d, set.Path)
-	if slices.ContainsFunc(previousNumbers, func(number int) bool { return !slices.Contains(numbers, number) }) {
-		for _, side := range d.listSides(c) {
-			d.storeValue(heldDcaPosition.getPath(d.findFader(side)), nil)
-		}
-	}
-	return nil
 }
 
 // setMembership mutes a channel that joins a muting group, and restores one that leaves the last.

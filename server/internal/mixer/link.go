@@ -37,11 +37,13 @@ func (d *draft) listSides(c channel) []channel {
 	return []channel{c}
 }
 
+// unlinkChannel keeps a partner's link to a third channel, which a partly superseded undo can leave.
 func (d *draft) unlinkChannel(c channel) {
-	if partnerID, isLinked := getStored[string](d, c.getPath("linkedTo")); isLinked {
-		d.storeValue(parseChannel(partnerID).getPath("linkedTo"), nil)
-		d.storeValue(c.getPath("linkedTo"), nil)
+	partnerPath := parseChannel(getStoredOrZero[string](d, c.getPath("linkedTo"))).getPath("linkedTo")
+	if getStoredOrZero[string](d, partnerPath) == c.id {
+		d.storeValue(partnerPath, nil)
 	}
+	d.storeValue(c.getPath("linkedTo"), nil)
 }
 
 func isAdjacent(c channel, partnerID string) bool {

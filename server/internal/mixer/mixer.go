@@ -67,6 +67,7 @@ func New(h *hub.Hub) *Service {
 	registerAction(h, "flattenEq", flattenEq)
 	registerAction(h, "paste", pasteValues)
 	h.Console.ObserveChanges(s.discardStaleHeldValues)
+	registerSourceTracker(h)
 	registerMirror(h)
 	registerPublisher(h)
 	return s

@@ -23,8 +23,7 @@ func pasteValues(d *draft, payload pastePayload) error {
 	if len(payload.Values) == 0 {
 		return hub.NewError(hub.CodeInvalidRequest, "paste: values is empty")
 	}
-	// In sorted order, autoGain precedes the gainDb that it limits.
-	for _, field := range slices.Sorted(maps.Keys(payload.Values)) {
+	for _, field := range sortFields(payload.Values) {
 		if !strings.HasPrefix(field, "eq.") && !strings.HasPrefix(field, "dyn.") {
 			return hub.NewError(hub.CodeInvalidRequest, "paste: field %.40q is not under eq or dyn", field)
 		}
@@ -34,6 +33,16 @@ func pasteValues(d *draft, payload pastePayload) error {
 	}
 	d.edit.IsIndirect, d.edit.IsContinuous, d.edit.IsOrdered = true, false, true
 	return nil
+}
+
+// sortFields puts the mode before the fields that follow it, and by name, autoGain before the gainDb that it limits.
+func sortFields(values map[string]any) []string {
+	const modeField = "dyn.mode"
+	fields := slices.Sorted(maps.Keys(values))
+	if index := slices.Index(fields, modeField); index >= 0 {
+		return slices.Insert(slices.Delete(fields, index, index+1), 0, modeField)
+	}
+	return fields
 }
 
 func (d *draft) pasteField(c channel, field string, value any) error {
