@@ -50,7 +50,7 @@ func readFile(source io.Reader, sink recordSink) (*fileReader, error) {
 	if err == nil {
 		err = r.acceptLiveMix()
 	}
-	return r, r.explainError(err)
+	return r, r.convertToRefusal(err)
 }
 
 func (r *fileReader) readMemberOrSkip(key string) error {
@@ -134,7 +134,7 @@ func (r *fileReader) validateHeader() error {
 	return nil
 }
 
-func (r *fileReader) explainError(err error) error {
+func (r *fileReader) convertToRefusal(err error) error {
 	syntaxError, isSyntaxError := errors.AsType[*json.SyntaxError](err)
 	isCutOff := errors.Is(err, io.EOF) || errors.Is(err, io.ErrUnexpectedEOF)
 	isMalformed := isSyntaxError || errors.Is(err, errValueTooLarge) || errors.Is(err, errTooDeep) || errors.Is(err, errTrailingData)

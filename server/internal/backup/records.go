@@ -8,6 +8,7 @@ import (
 	"longthrow/server/internal/hub"
 	"longthrow/server/internal/monitor"
 	"longthrow/server/internal/project"
+	"longthrow/server/internal/recorder"
 	"longthrow/server/internal/routing"
 	"longthrow/server/internal/scene"
 	"longthrow/server/internal/snapshot"
@@ -29,9 +30,10 @@ type recordInfo struct {
 
 func (r *fileReader) readProject() error {
 	var record project.Project
+	var markers []fileMarker
 	targets := map[string]any{
 		"id": &record.ID, "name": &record.Name, "updatedAt": &record.UpdatedAt, "songKey": &record.SongKey, "songName": &record.SongName,
-		"mix": &record.Mix, "routing": &record.Routing, "vTracks": &record.VTracks, "markers": &record.Markers, "layout": &record.Layout,
+		"mix": &record.Mix, "routing": &record.Routing, "vTracks": &record.VTracks, "markers": &markers, "layout": &record.Layout,
 	}
 	index := len(r.projects)
 	location := fmt.Sprintf("projects[%d]", index)
@@ -44,9 +46,29 @@ func (r *fileReader) readProject() error {
 	if err != nil {
 		return err
 	}
+	if record.Markers, err = convertMarkers(markers); err != nil {
+		return newContentError("%s.%w", location, err)
+	}
 	r.projects = append(r.projects, record.Summary)
 	r.usage.ProjectCount++
 	return r.acceptRecord(index, Record{Project: &record}, recordInfo{"project", record.ID, record.Name, record.UpdatedAt}, record.Validate())
+}
+
+// fileMarker tells a missing time from the start of the song.
+type fileMarker struct {
+	Seconds *float64 `json:"seconds"`
+	Name    string   `json:"name"`
+}
+
+func convertMarkers(markers []fileMarker) ([]recorder.Marker, error) {
+	converted := make([]recorder.Marker, len(markers))
+	for index, marker := range markers {
+		if marker.Seconds == nil {
+			return nil, fmt.Errorf("markers[%d].seconds is missing", index)
+		}
+		converted[index] = recorder.Marker{Seconds: *marker.Seconds, Name: marker.Name}
+	}
+	return converted, nil
 }
 
 // readRecords reads one of a project's lists, and skips the value of any other key.

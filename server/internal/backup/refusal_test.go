@@ -97,3 +97,18 @@ func TestFileCutOffAnywhereIsCalledTruncated(t *testing.T) {
 		}
 	})
 }
+
+func TestNullIsNotReadAsZero(t *testing.T) {
+	edits := map[string]func(content map[string]any){
+		"markers[0].seconds": func(content map[string]any) { findObject(content, "projects", "markers")["seconds"] = nil },
+		"monitorBuses.5":     func(content map[string]any) { findObject(content, "values")["monitorBuses.5"] = nil },
+		"inputs.1.name":      func(content map[string]any) { findObject(content, "projects", "layout")["inputs.1.name"] = nil },
+	}
+	runBridge(t, func(t *testing.T, f *fixture) {
+		for location, edit := range edits {
+			_, err := f.Backup.Preview(bytes.NewReader(editFile(t, readFixture(t, "backup.json"), edit)))
+
+			assert.ErrorContains(t, err, location)
+		}
+	})
+}

@@ -25,18 +25,18 @@ type adjustPayload struct {
 }
 
 func (s *Service) handleAdjust(request *hub.Request, payload adjustPayload) (any, error) {
-	held, err := s.getWritableClaim(request, payload.AuxBusID)
+	busClaim, err := s.getWritableClaim(request, payload.AuxBusID)
 	if err != nil {
 		return nil, err
 	}
-	balance := held.Balance.clone()
+	balance := busClaim.Balance.clone()
 	if payload.MeLevel != nil {
 		balance.MeLevel = roundWithin(*payload.MeLevel, 0, maxLevel)
 	}
 	if payload.BandLevel != nil {
 		balance.BandLevel = roundWithin(*payload.BandLevel, 0, maxLevel)
 	}
-	if err := s.checkMixChannels(held, slices.Collect(maps.Keys(payload.Trims))); err != nil {
+	if err := s.checkMixChannels(busClaim, slices.Collect(maps.Keys(payload.Trims))); err != nil {
 		return nil, err
 	}
 	for channelID, trim := range payload.Trims {
@@ -45,7 +45,7 @@ func (s *Service) handleAdjust(request *hub.Request, payload adjustPayload) (any
 		}
 		balance.setTrim(channelID, roundWithin(trim, -maxTrim, maxTrim))
 	}
-	return nil, s.applyBalance(held, balance, mixChange{})
+	return nil, s.applyBalance(busClaim, balance, mixChange{})
 }
 
 type addPayload struct {
@@ -55,39 +55,39 @@ type addPayload struct {
 
 // handleAdd ramps up those of the channels that are silent or unknown.
 func (s *Service) handleAdd(request *hub.Request, payload addPayload) (any, error) {
-	held, err := s.getWritableClaim(request, payload.AuxBusID)
+	busClaim, err := s.getWritableClaim(request, payload.AuxBusID)
 	if err != nil {
 		return nil, err
 	}
-	if err := s.checkMixChannels(held, payload.ChannelIDs); err != nil {
+	if err := s.checkMixChannels(busClaim, payload.ChannelIDs); err != nil {
 		return nil, err
 	}
-	balance := held.Balance.clone()
+	balance := busClaim.Balance.clone()
 	for _, channelID := range payload.ChannelIDs {
 		if _, isKnown := balance.Sources[channelID]; !isKnown || balance.isSilent(channelID) {
 			balance.Sources[channelID] = Source{Base: addedBase, RawSend: roland.SilentLevel}
 			balance.setTrim(channelID, 0)
 		}
 	}
-	return nil, s.applyBalance(held, balance, mixChange{isRamped: true})
+	return nil, s.applyBalance(busClaim, balance, mixChange{isRamped: true})
 }
 
-func (s *Service) checkMixChannels(held *claim, channelIDs []string) error {
+func (s *Service) checkMixChannels(busClaim *claim, channelIDs []string) error {
 	if len(channelIDs) == 0 {
 		return nil
 	}
-	channels := s.listChannels(s.listClaimedBuses(held))
+	channels := s.listChannels(s.listClaimedBuses(busClaim))
 	for _, channelID := range channelIDs {
 		if _, isFound := findChannel(channels, channelID); !isFound {
-			return hub.NewError(hub.CodeForbidden, "channel %.40q has no send to bus %d", channelID, held.Bus)
+			return hub.NewError(hub.CodeForbidden, "channel %.40q has no send to bus %d", channelID, busClaim.Bus)
 		}
 	}
 	return nil
 }
 
 // applyBalance adds the sends of balance to change, writes it, and makes balance the claim's.
-func (s *Service) applyBalance(held *claim, balance Balance, change mixChange) error {
-	buses := s.listClaimedBuses(held)
+func (s *Service) applyBalance(busClaim *claim, balance Balance, change mixChange) error {
+	buses := s.listClaimedBuses(busClaim)
 	writer, maxRawSend := s.writers[buses[0]], s.getMaxRawSend(buses)
 	change.targets = map[send]int{}
 	for _, source := range s.listChannels(buses) {
@@ -101,8 +101,8 @@ func (s *Service) applyBalance(held *claim, balance Balance, change mixChange) e
 	if err := writer.apply(change); err != nil {
 		return err
 	}
-	held.Balance, held.MixID, held.IsAdjusted = balance, "", true
-	s.markChanged(held)
+	busClaim.Balance, busClaim.MixID, busClaim.IsAdjusted = balance, "", true
+	s.markChanged(busClaim)
 	return nil
 }
 
@@ -112,33 +112,33 @@ func limitSend(rawSend, currentRawSend, maxRawSend int) int {
 }
 
 // recallBalance ramps the claimed bus to saved, which may come from another bus or another model.
-func (s *Service) recallBalance(held *claim, saved Balance) error {
+func (s *Service) recallBalance(busClaim *claim, saved Balance) error {
 	balance := saved.clone()
 	change := mixChange{isRamped: true}
-	for _, source := range s.listChannels(s.listClaimedBuses(held)) {
+	for _, source := range s.listChannels(s.listClaimedBuses(busClaim)) {
 		if pan, isSaved := balance.Pans[source.id]; isSaved && source.pan != nil {
 			change.pans = append(change.pans, buildPanWrite(source.pan, pan))
 		}
 	}
-	if err := s.applyBalance(held, balance, change); err != nil {
+	if err := s.applyBalance(busClaim, balance, change); err != nil {
 		return err
 	}
 	// The channels that saved lacks keep their sends.
-	s.followClaim(held)
-	s.setOverwritten(held, nil)
+	s.followClaim(busClaim)
+	s.setOverwritten(busClaim, nil)
 	return nil
 }
 
 // handleMusicianSet admits only the level, switch and pan of a send to the musician's own bus.
 func (s *Service) handleMusicianSet(request *hub.Request, set hub.Set) (hub.Edit, error) {
-	held, err := s.getOwnClaim(request, 0)
+	busClaim, err := s.getOwnClaim(request, 0)
 	if err != nil {
 		return hub.Edit{}, err
 	}
-	buses := s.listClaimedBuses(held)
+	buses := s.listClaimedBuses(busClaim)
 	feed, isOwn := findSetTarget(s.listChannels(buses), set.Path)
 	if !isOwn && s.link.Profile() != nil {
-		return hub.Edit{}, hub.NewError(hub.CodeForbidden, "set %s: not a send to bus %d", set.Path, held.Bus)
+		return hub.Edit{}, hub.NewError(hub.CodeForbidden, "set %s: not a send to bus %d", set.Path, busClaim.Bus)
 	}
 	if _, err := s.getWritableClaim(request, 0); err != nil {
 		return hub.Edit{}, err
@@ -147,7 +147,7 @@ func (s *Service) handleMusicianSet(request *hub.Request, set hub.Set) (hub.Edit
 	if err != nil {
 		return hub.Edit{}, err
 	}
-	held.MixID, held.IsAdjusted = "", true
+	busClaim.MixID, busClaim.IsAdjusted = "", true
 	return s.buildSendEdit(buses, feed, write)
 }
 

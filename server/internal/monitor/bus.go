@@ -32,7 +32,8 @@ func ValidateValue(path string, encoded json.RawMessage) error {
 	if pattern != BusSettingsPrefix+"*" || len(numbers) != 1 || checkRange("bus", numbers[0], 1, maxBusNumber) != nil {
 		return fmt.Errorf("path %.80q is not a bus's settings", path)
 	}
-	var settings busSettings
+	// The maximum starts out of range, so that a missing one is refused rather than read as silence.
+	settings := busSettings{MaxSend: -1}
 	if err := json.Unmarshal(encoded, &settings); err != nil {
 		return fmt.Errorf("decode %s: %w", path, err)
 	}

@@ -27,7 +27,7 @@ type device struct {
 	Address   string `json:"address"`
 }
 
-// claim is a musician's hold on a bus, with the mix on it.
+// claim is a musician's ownership of a bus, with the mix on it.
 type claim struct {
 	// device is empty until the musician to whom the engineer assigned the bus picks their name.
 	device
@@ -80,56 +80,56 @@ func (s *Service) findClaim(isMatch func(*claim) bool) *claim {
 }
 
 func (s *Service) findClaimBySession(sessionID string) *claim {
-	return s.findClaim(func(held *claim) bool { return sessionID != "" && held.SessionID == sessionID })
+	return s.findClaim(func(busClaim *claim) bool { return sessionID != "" && busClaim.SessionID == sessionID })
 }
 
 func (s *Service) findClaimByName(name string) *claim {
-	return s.findClaim(func(held *claim) bool { return isSameName(held.MusicianName, name) })
+	return s.findClaim(func(busClaim *claim) bool { return isSameName(busClaim.MusicianName, name) })
 }
 
 // findClaimOn returns the claim on the mix that buses form.
 func (s *Service) findClaimOn(buses []int) *claim {
-	return s.findClaim(func(held *claim) bool { return slices.Contains(buses, held.Bus) })
+	return s.findClaim(func(busClaim *claim) bool { return slices.Contains(buses, busClaim.Bus) })
 }
 
 func (s *Service) hasTwoClaims(buses []int) bool {
 	return len(buses) == 2 && s.findClaimOn(buses[:1]) != nil && s.findClaimOn(buses[1:]) != nil
 }
 
-func (s *Service) listClaimedBuses(held *claim) []int {
-	return s.listMixBuses(held.Bus)
+func (s *Service) listClaimedBuses(busClaim *claim) []int {
+	return s.listMixBuses(busClaim.Bus)
 }
 
 func (s *Service) listMusicians() []*hub.Client {
 	return slices.DeleteFunc(s.hub.ListClients(), func(client *hub.Client) bool { return client.Role != hub.Musician })
 }
 
-func (s *Service) listHolders(held *claim) []*hub.Client {
-	return slices.DeleteFunc(s.listMusicians(), func(client *hub.Client) bool { return client.SessionID != held.SessionID })
+func (s *Service) listHolders(busClaim *claim) []*hub.Client {
+	return slices.DeleteFunc(s.listMusicians(), func(client *hub.Client) bool { return client.SessionID != busClaim.SessionID })
 }
 
 // getOwnClaim returns the musician's claim. An auxBusID other than 0 must be one of its buses.
 func (s *Service) getOwnClaim(request *hub.Request, auxBusID int) (*claim, error) {
-	held := s.findClaimBySession(request.Client.SessionID)
+	busClaim := s.findClaimBySession(request.Client.SessionID)
 	switch {
-	case held == nil:
+	case busClaim == nil:
 		return nil, hub.NewError(hub.CodeForbidden, "the client has claimed no bus")
-	case auxBusID != 0 && !slices.Contains(s.listClaimedBuses(held), auxBusID):
-		return nil, hub.NewError(hub.CodeForbidden, "bus %d is not the claimed bus %d", auxBusID, held.Bus)
+	case auxBusID != 0 && !slices.Contains(s.listClaimedBuses(busClaim), auxBusID):
+		return nil, hub.NewError(hub.CodeForbidden, "bus %d is not the claimed bus %d", auxBusID, busClaim.Bus)
 	}
-	return held, nil
+	return busClaim, nil
 }
 
 // getWritableClaim is getOwnClaim for a request that changes the sound.
 func (s *Service) getWritableClaim(request *hub.Request, auxBusID int) (*claim, error) {
-	held, err := s.getOwnClaim(request, auxBusID)
+	busClaim, err := s.getOwnClaim(request, auxBusID)
 	if err != nil {
 		return nil, err
 	}
-	if s.getSettings(s.listClaimedBuses(held)).IsLocked {
-		return nil, hub.NewError(codeBusLocked, "bus %d is locked", held.Bus)
+	if s.getSettings(s.listClaimedBuses(busClaim)).IsLocked {
+		return nil, hub.NewError(codeBusLocked, "bus %d is locked", busClaim.Bus)
 	}
-	return held, s.checkConnected()
+	return busClaim, s.checkConnected()
 }
 
 // addClaim creates a claim whose balance is what the console holds, so that it writes nothing.
@@ -142,24 +142,24 @@ func (s *Service) addClaim(bus int, name string, holder device, meChannelIDs []s
 }
 
 // setHolder gives the claim to another browser, and tells the one that had it.
-func (s *Service) setHolder(held *claim, holder device) {
-	if held.SessionID != holder.SessionID {
-		s.recordDeparture(departure{held.SessionID, reasonTakenOver, held.MusicianName, held.Balance.MeChannelIDs})
+func (s *Service) setHolder(busClaim *claim, holder device) {
+	if busClaim.SessionID != holder.SessionID {
+		s.recordDeparture(departure{busClaim.SessionID, reasonTakenOver, busClaim.MusicianName, busClaim.Balance.MeChannelIDs})
 	}
-	held.device = holder
+	busClaim.device = holder
 	s.deleteSessionEntries(holder.SessionID)
 	s.markClaimsChanged()
 }
 
 // removeClaim frees the bus and leaves its sends as they are. An empty reason tells the musician nothing.
-func (s *Service) removeClaim(held *claim, reason string) {
-	s.getWriter(held.Bus).cancelMoves()
-	s.claims = slices.DeleteFunc(s.claims, func(other *claim) bool { return other == held })
+func (s *Service) removeClaim(busClaim *claim, reason string) {
+	s.getWriter(busClaim.Bus).cancelMoves()
+	s.claims = slices.DeleteFunc(s.claims, func(other *claim) bool { return other == busClaim })
 	if reason != "" {
-		s.recordDeparture(departure{held.SessionID, reason, held.MusicianName, held.Balance.MeChannelIDs})
+		s.recordDeparture(departure{busClaim.SessionID, reason, busClaim.MusicianName, busClaim.Balance.MeChannelIDs})
 	}
 	// The claim on the other bus of a linked pair now covers both.
-	s.followBus(held.Bus)
+	s.followBus(busClaim.Bus)
 	s.markClaimsChanged()
 }
 
@@ -189,10 +189,10 @@ func (s *Service) findDeparture(sessionID string) (departure, bool) {
 func (s *Service) storeClaims() {
 	values := map[string]any{departuresPath: s.departures}
 	for bus := 1; bus <= maxBusNumber; bus++ {
-		if held := s.findClaimOn([]int{bus}); held == nil {
+		if busClaim := s.findClaimOn([]int{bus}); busClaim == nil {
 			values[getClaimPath(bus)] = nil
-		} else if held.isChanged {
-			values[getClaimPath(bus)] = held
+		} else if busClaim.isChanged {
+			values[getClaimPath(bus)] = busClaim
 		}
 	}
 	s.hub.Values.Set(values)

@@ -32,35 +32,35 @@ func (s *Service) handleClaim(request *hub.Request, payload claimPayload) error 
 	if named != nil && named != own && len(s.listHolders(named)) > 0 {
 		return s.requestTakeover(request.Client, named, payload.AuxBusID)
 	}
-	kept := named
-	if kept == nil {
-		kept = own
+	retained := named
+	if retained == nil {
+		retained = own
 	}
-	if err := s.checkAddressLimit(request.Client.Address, own, kept); err != nil {
+	if err := s.checkAddressLimit(request.Client.Address, own, retained); err != nil {
 		return err
 	}
-	isSameBus := kept != nil && (payload.AuxBusID == 0 || slices.Contains(s.listClaimedBuses(kept), payload.AuxBusID))
+	isSameBus := retained != nil && (payload.AuxBusID == 0 || slices.Contains(s.listClaimedBuses(retained), payload.AuxBusID))
 	if !isSameBus {
 		if err := s.checkClaimable(payload.AuxBusID, own); err != nil {
 			return err
 		}
 	}
-	meChannelIDs, err := s.resolveMeChannels(payload.MeChannelIDs, kept)
+	meChannelIDs, err := s.resolveMeChannels(payload.MeChannelIDs, retained)
 	if err != nil {
 		return err
 	}
 
-	if own != nil && own != kept {
+	if own != nil && own != retained {
 		s.removeClaim(own, "")
 	}
-	if kept != nil {
-		kept.MusicianName = name
-		s.setHolder(kept, getDevice(request.Client))
-		s.setMeChannels(kept, meChannelIDs)
+	if retained != nil {
+		retained.MusicianName = name
+		s.setHolder(retained, getDevice(request.Client))
+		s.setMeChannels(retained, meChannelIDs)
 	}
 	if !isSameBus {
-		if kept != nil {
-			s.removeClaim(kept, "")
+		if retained != nil {
+			s.removeClaim(retained, "")
 		}
 		s.addClaim(s.listMixBuses(payload.AuxBusID)[0], name, getDevice(request.Client), meChannelIDs)
 	}
@@ -68,11 +68,13 @@ func (s *Service) handleClaim(request *hub.Request, payload claimPayload) error 
 	return nil
 }
 
-func (s *Service) checkAddressLimit(address string, own, kept *claim) error {
+func (s *Service) checkAddressLimit(address string, own, retained *claim) error {
 	if parsed, err := netip.ParseAddr(address); err == nil && parsed.IsLoopback() {
 		return nil
 	}
-	if other := s.findClaim(func(held *claim) bool { return held.Address == address && held != own && held != kept }); other != nil {
+	if other := s.findClaim(func(busClaim *claim) bool {
+		return busClaim.Address == address && busClaim != own && busClaim != retained
+	}); other != nil {
 		return hub.NewLimitError("claimsPerAddress", 1).With("musicianName", other.MusicianName)
 	}
 	return nil
@@ -87,8 +89,8 @@ func (s *Service) checkClaimable(auxBusID int, own *claim) error {
 	if err != nil {
 		return err
 	}
-	if held := s.findClaimOn(buses); held != nil && held != own {
-		return hub.NewError(codeBusInUse, "bus %d is claimed", auxBusID).With("musicianName", held.MusicianName)
+	if busClaim := s.findClaimOn(buses); busClaim != nil && busClaim != own {
+		return hub.NewError(codeBusInUse, "bus %d is claimed", auxBusID).With("musicianName", busClaim.MusicianName)
 	}
 	if s.getSettings(buses).IsLocked {
 		return hub.NewError(codeBusLocked, "bus %d is locked", auxBusID)
@@ -100,9 +102,9 @@ func (s *Service) checkClaimable(auxBusID int, own *claim) error {
 }
 
 // resolveMeChannels checks the chosen channels, and adds the track to which each input records.
-func (s *Service) resolveMeChannels(chosenIDs []string, kept *claim) ([]string, error) {
-	if kept != nil && (chosenIDs == nil || slices.Equal(chosenIDs, kept.Balance.MeChannelIDs)) {
-		return kept.Balance.MeChannelIDs, nil
+func (s *Service) resolveMeChannels(chosenIDs []string, retained *claim) ([]string, error) {
+	if retained != nil && (chosenIDs == nil || slices.Equal(chosenIDs, retained.Balance.MeChannelIDs)) {
+		return retained.Balance.MeChannelIDs, nil
 	}
 	if err := s.checkConnected(); err != nil {
 		return nil, err
@@ -131,10 +133,10 @@ func appendMissing(elements []string, element string) []string {
 }
 
 // setMeChannels moves channels between Me and Band without changing their sends.
-func (s *Service) setMeChannels(held *claim, meChannelIDs []string) {
-	if !slices.Equal(held.Balance.MeChannelIDs, meChannelIDs) {
-		held.Balance.MeChannelIDs, held.MixID = meChannelIDs, ""
-		s.followClaim(held)
+func (s *Service) setMeChannels(busClaim *claim, meChannelIDs []string) {
+	if !slices.Equal(busClaim.Balance.MeChannelIDs, meChannelIDs) {
+		busClaim.Balance.MeChannelIDs, busClaim.MixID = meChannelIDs, ""
+		s.followClaim(busClaim)
 	}
 }
 
@@ -176,8 +178,8 @@ func (s *Service) handleAnswerTakeover(request *hub.Request, payload answerTakeo
 // handleLeave withdraws the client's takeover request, or else gives up its claim.
 func (s *Service) handleLeave(request *hub.Request, _ struct{}) error {
 	sessionID := request.Client.SessionID
-	if held := s.findClaimBySession(sessionID); held != nil && !s.isAwaitingApproval(sessionID) {
-		s.removeClaim(held, "")
+	if busClaim := s.findClaimBySession(sessionID); busClaim != nil && !s.isAwaitingApproval(sessionID) {
+		s.removeClaim(busClaim, "")
 	}
 	s.deleteSessionEntries(sessionID)
 	s.respondWhenStored(request)
@@ -194,9 +196,9 @@ func (s *Service) followClient(client *hub.Client, event hub.ClientEvent) {
 	}
 	if event == hub.ClientLeft {
 		s.takeovers = slices.DeleteFunc(s.takeovers, func(entry takeover) bool { return entry.clientID == client.ID })
-	} else if held := s.findClaimBySession(client.SessionID); held != nil {
-		held.device = getDevice(client)
-		s.markChanged(held)
+	} else if busClaim := s.findClaimBySession(client.SessionID); busClaim != nil {
+		busClaim.device = getDevice(client)
+		s.markChanged(busClaim)
 	}
 	s.markOverviewStale()
 }

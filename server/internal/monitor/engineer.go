@@ -58,11 +58,11 @@ func (s *Service) findConnectedMixBuses(auxBusID int) ([]int, error) {
 }
 
 func (s *Service) handleRelease(request *hub.Request, payload busPayload) error {
-	held := s.findClaim(func(held *claim) bool { return slices.Contains(s.listClaimedBuses(held), payload.AuxBusID) })
-	if held == nil {
+	busClaim := s.findClaim(func(busClaim *claim) bool { return slices.Contains(s.listClaimedBuses(busClaim), payload.AuxBusID) })
+	if busClaim == nil {
 		return hub.NewError(hub.CodeNotFound, "bus %d is not claimed", payload.AuxBusID)
 	}
-	s.removeClaim(held, reasonReleased)
+	s.removeClaim(busClaim, reasonReleased)
 	s.respondWhenStored(request)
 	return nil
 }
@@ -119,11 +119,11 @@ func (s *Service) lowerSendsTo(buses []int, maxRawSend int) error {
 // handleCopyMainMix ramps a bus to the main mix: any bus for an engineer, their own for a musician.
 func (s *Service) handleCopyMainMix(request *hub.Request, payload busPayload) (any, error) {
 	if request.Client.Role == hub.Musician {
-		held, err := s.getWritableClaim(request, payload.AuxBusID)
+		busClaim, err := s.getWritableClaim(request, payload.AuxBusID)
 		if err != nil {
 			return nil, err
 		}
-		payload.AuxBusID = held.Bus
+		payload.AuxBusID = busClaim.Bus
 	}
 	buses, err := s.findConnectedMixBuses(payload.AuxBusID)
 	if err != nil {
@@ -136,9 +136,9 @@ func (s *Service) handleCopyMainMix(request *hub.Request, payload busPayload) (a
 	if err := s.writers[buses[0]].apply(change); err != nil {
 		return nil, err
 	}
-	if held := s.findClaimOn(buses); held != nil {
-		held.Balance, held.MixID, held.IsAdjusted = newBalance(held.Balance.MeChannelIDs), "", true
-		s.followClaim(held)
+	if busClaim := s.findClaimOn(buses); busClaim != nil {
+		busClaim.Balance, busClaim.MixID, busClaim.IsAdjusted = newBalance(busClaim.Balance.MeChannelIDs), "", true
+		s.followClaim(busClaim)
 	}
 	return nil, nil
 }

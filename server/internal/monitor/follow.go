@@ -26,6 +26,12 @@ func (s *Service) followChanges(changes []console.Change) {
 				s.writers[bus].cancelMoves()
 			}
 			s.markOverviewStale()
+		case parameter.Pattern == "fxReturns.*.source":
+			// A return that no longer feeds back joins the mix again, with the send that it has by now.
+			for bus := 1; bus <= maxBusNumber; bus++ {
+				changedBuses[bus] = true
+			}
+			s.markOverviewStale()
 		case parameter.Section() == "aux":
 			s.followBusChange(change)
 		case isOverviewChange(parameter):
@@ -81,8 +87,8 @@ func (s *Service) markOwnChange(parameter *roland.Parameter) {
 	if parameter.Category != roland.CategorySend {
 		return
 	}
-	if held := s.findClaimOn(s.listMixBuses(s.listAffectedBuses(parameter)[0])); held != nil {
-		s.markChanged(held)
+	if busClaim := s.findClaimOn(s.listMixBuses(s.listAffectedBuses(parameter)[0])); busClaim != nil {
+		s.markChanged(busClaim)
 	}
 }
 
@@ -98,37 +104,37 @@ func (s *Service) stopMoves(bus int) {
 }
 
 func (s *Service) followBus(bus int) {
-	if held := s.findClaimOn(s.listMixBuses(bus)); held != nil {
-		s.followClaim(held)
+	if busClaim := s.findClaimOn(s.listMixBuses(bus)); busClaim != nil {
+		s.followClaim(busClaim)
 	}
 }
 
 // followClaim adopts the sends that differ from the claim's balance. During a sync the
 // balance stays as it was, so that finishSync can tell whether it was overwritten.
-func (s *Service) followClaim(held *claim) {
-	if s.link.State() == console.StateConnected && s.adoptConsole(held, s.link.GetValue) {
-		held.MixID = ""
+func (s *Service) followClaim(busClaim *claim) {
+	if s.link.State() == console.StateConnected && s.adoptConsole(busClaim, s.link.GetValue) {
+		busClaim.MixID = ""
 	}
-	s.markChanged(held)
+	s.markChanged(busClaim)
 }
 
 // adoptConsole makes the balance agree with read, and reports whether a send that it knew has changed.
-func (s *Service) adoptConsole(held *claim, read valueReader) (hasChanged bool) {
-	buses := s.listClaimedBuses(held)
+func (s *Service) adoptConsole(busClaim *claim, read valueReader) (hasChanged bool) {
+	buses := s.listClaimedBuses(busClaim)
 	writer, maxRawSend := s.writers[buses[0]], s.getMaxRawSend(buses)
-	clear(held.Balance.Pans)
+	clear(busClaim.Balance.Pans)
 	for _, source := range s.listChannels(buses) {
 		actual := listIntendedLevels(writer, source, read)
-		expected := held.Balance.computeSends(source.id, len(buses))
+		expected := busClaim.Balance.computeSends(source.id, len(buses))
 		isExpected := func(rawSend, actualRawSend int) bool {
 			return limitSend(rawSend, actualRawSend, maxRawSend) == actualRawSend
 		}
 		if !slices.EqualFunc(expected, actual, isExpected) {
-			held.Balance.adoptSends(source.id, actual)
+			busClaim.Balance.adoptSends(source.id, actual)
 			hasChanged = hasChanged || expected != nil
 		}
 		if pan, isKnown := s.getPan(source.pan); isKnown {
-			held.Balance.Pans[source.id] = pan
+			busClaim.Balance.Pans[source.id] = pan
 		}
 	}
 	return hasChanged
@@ -164,9 +170,9 @@ func (s *Service) followEvent(event console.Event) {
 }
 
 func (s *Service) releaseClaimsOfOtherModels() {
-	for _, held := range slices.Clone(s.claims) {
-		if profile := s.link.Profile(); profile != nil && held.ModelID != profile.ID {
-			s.removeClaim(held, reasonConsoleChanged)
+	for _, busClaim := range slices.Clone(s.claims) {
+		if profile := s.link.Profile(); profile != nil && busClaim.ModelID != profile.ID {
+			s.removeClaim(busClaim, reasonConsoleChanged)
 		}
 	}
 }
@@ -176,7 +182,7 @@ func (s *Service) revertAdoptions(earlierValues map[*roland.Parameter]roland.Val
 	if len(earlierValues) == 0 {
 		return
 	}
-	for _, held := range s.claims {
-		s.adoptConsole(held, s.overlayValues(earlierValues))
+	for _, busClaim := range s.claims {
+		s.adoptConsole(busClaim, s.overlayValues(earlierValues))
 	}
 }

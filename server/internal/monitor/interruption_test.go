@@ -80,3 +80,18 @@ func TestRestoreAllBringsBackEveryOverwrittenMix(t *testing.T) {
 		assert.Empty(t, engineer.Get("monitors.overwrittenNames"))
 	})
 }
+
+func TestReturnThatStopsFeedingBackKeepsItsSend(t *testing.T) {
+	runBridge(t, map[string]int{"fxReturns.1.sendOn.5": 1, "fxReturns.1.sends.5": 0}, func(t *testing.T, h *harness) {
+		singer, engineer := claimBus(h, "Singer", 5), joinEngineer(h)
+		h.Console.MovePanel("fxReturns.1.source", h.Console.GetRaw("fxReturns.5.source"))
+		h.Settle()
+		engineer.Set("fxReturns.1.sends.5", 10)
+		engineer.Set("fxReturns.1.source", "aux.1")
+
+		callAction(singer, "set", payload{"meLevel": 90})
+		h.Settle()
+
+		assert.Equal(t, 10, readStep(h, "fxReturns.1.sends.5"))
+	})
+}

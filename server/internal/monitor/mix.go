@@ -39,7 +39,8 @@ type Mix struct {
 type Repository interface {
 	// ListMonitorMixes returns the project's mixes, oldest first, with an empty Balance.
 	ListMonitorMixes(ctx context.Context, projectID string) ([]Mix, error)
-	FindMonitorMix(ctx context.Context, id string) (mix Mix, isFound bool, err error)
+	// FindMonitorMix refuses an unknown id with `not_found`.
+	FindMonitorMix(ctx context.Context, id string) (Mix, error)
 	// CreateMonitorMix stores mix, unless CheckMixLimits refuses it.
 	CreateMonitorMix(ctx context.Context, mix Mix) error
 	UpdateMonitorMix(ctx context.Context, mix Mix) error

@@ -79,8 +79,8 @@ func New(ctx context.Context, h *hub.Hub, repository Repository, mixerService *m
 // ListClaims returns the claims in bus order.
 func (s *Service) ListClaims() []Claim {
 	claims := make([]Claim, len(s.claims))
-	for index, held := range s.claims {
-		claims[index] = Claim{Buses: s.listClaimedBuses(held), MusicianName: held.MusicianName}
+	for index, busClaim := range s.claims {
+		claims[index] = Claim{Buses: s.listClaimedBuses(busClaim), MusicianName: busClaim.MusicianName}
 	}
 	return claims
 }
@@ -125,8 +125,8 @@ func (s *Service) registerObservers() {
 	s.hub.ObserveRestore(func() {
 		s.reloadMixes()
 		// The locks and the maximums may have changed.
-		for _, held := range s.claims {
-			s.stopMoves(held.Bus)
+		for _, busClaim := range s.claims {
+			s.stopMoves(busClaim.Bus)
 		}
 		s.markOverviewStale()
 	})

@@ -21,8 +21,8 @@ type mixView struct {
 	Name string `json:"name"`
 }
 
-// publishToMusician updates what only this client sees. held is nil while it has no bus.
-func (s *Service) publishToMusician(client *hub.Client, held *claim) {
+// publishToMusician updates what only this client sees. busClaim is nil while it has no bus.
+func (s *Service) publishToMusician(client *hub.Client, busClaim *claim) {
 	if s.isOverviewStale {
 		// The bus or the model may have changed. What is published again unchanged is not sent.
 		client.State.RemovePrefix("monitor.")
@@ -30,15 +30,15 @@ func (s *Service) publishToMusician(client *hub.Client, held *claim) {
 			client.State.RemovePrefix(section + ".")
 		}
 		client.State.Publish("monitor.isAwaitingApproval", s.isAwaitingApproval(client.SessionID))
-		s.publishIdentity(client, held)
+		s.publishIdentity(client, busClaim)
 	}
-	if held != nil {
-		s.publishBalance(client.State, held)
+	if busClaim != nil {
+		s.publishBalance(client.State, busClaim)
 	}
 }
 
-func (s *Service) publishIdentity(client *hub.Client, held *claim) {
-	if held == nil {
+func (s *Service) publishIdentity(client *hub.Client, busClaim *claim) {
+	if busClaim == nil {
 		client.Detail = ""
 		client.State.Publish("monitor.claim", nil)
 		if earlier, isFound := s.findDeparture(client.SessionID); isFound {
@@ -47,11 +47,11 @@ func (s *Service) publishIdentity(client *hub.Client, held *claim) {
 		}
 		return
 	}
-	buses := s.listClaimedBuses(held)
-	client.Name, client.Detail = held.MusicianName, formatBuses(buses)
+	buses := s.listClaimedBuses(busClaim)
+	client.Name, client.Detail = busClaim.MusicianName, formatBuses(buses)
 	mixes := []mixView{}
 	for _, mix := range s.mixes {
-		if isSameName(mix.Owner, held.MusicianName) {
+		if isSameName(mix.Owner, busClaim.MusicianName) {
 			mixes = append(mixes, mixView{ID: mix.ID, Name: mix.Name})
 		}
 	}
@@ -65,13 +65,13 @@ func formatBuses(buses []int) string {
 	return fmt.Sprintf("AUX %d", buses[0])
 }
 
-func (s *Service) publishBalance(state *hub.State, held *claim) {
-	balance, buses := held.Balance, s.listClaimedBuses(held)
-	state.Publish("monitor.claim", claimView{AuxBusID: buses[0], Name: held.MusicianName, MeChannelIDs: balance.MeChannelIDs, PanField: s.getPanField(buses)})
+func (s *Service) publishBalance(state *hub.State, busClaim *claim) {
+	balance, buses := busClaim.Balance, s.listClaimedBuses(busClaim)
+	state.Publish("monitor.claim", claimView{AuxBusID: buses[0], Name: busClaim.MusicianName, MeChannelIDs: balance.MeChannelIDs, PanField: s.getPanField(buses)})
 	state.Publish("monitor.meLevel", balance.MeLevel)
 	state.Publish("monitor.bandLevel", balance.BandLevel)
-	state.Publish("monitor.mixId", held.MixID)
-	state.Publish("monitor.canRestore", held.Overwritten != nil)
+	state.Publish("monitor.mixId", busClaim.MixID)
+	state.Publish("monitor.canRestore", busClaim.Overwritten != nil)
 	state.Publish("monitor.isRamping", s.writers[buses[0]].isRamping())
 
 	channels := s.listChannels(buses)

@@ -39,8 +39,8 @@ func isOverviewValue(path string) bool {
 	return path == mutedBusesPath || strings.HasPrefix(path, BusSettingsPrefix) || strings.HasPrefix(mixer.GetControlPath(path), "aux.")
 }
 
-func (s *Service) markChanged(held *claim) {
-	held.isChanged = true
+func (s *Service) markChanged(busClaim *claim) {
+	busClaim.isChanged = true
 	s.requestFlush()
 }
 
@@ -50,8 +50,8 @@ func (s *Service) markOverviewStale() {
 }
 
 func (s *Service) markClaimsChanged() {
-	for _, held := range s.claims {
-		held.isChanged = true
+	for _, busClaim := range s.claims {
+		busClaim.isChanged = true
 	}
 	s.markOverviewStale()
 }
@@ -63,13 +63,13 @@ func (s *Service) flush() {
 		s.publishOverview()
 	}
 	for _, client := range s.listMusicians() {
-		if held := s.findClaimBySession(client.SessionID); s.isOverviewStale || held != nil && held.isChanged {
-			s.publishToMusician(client, held)
+		if busClaim := s.findClaimBySession(client.SessionID); s.isOverviewStale || busClaim != nil && busClaim.isChanged {
+			s.publishToMusician(client, busClaim)
 		}
 	}
 	s.isOverviewStale = false
-	for _, held := range s.claims {
-		held.isChanged = false
+	for _, busClaim := range s.claims {
+		busClaim.isChanged = false
 	}
 }
 
@@ -82,16 +82,16 @@ func (s *Service) publishOverview() {
 	state.Publish("monitors.buses", views)
 	for bus := 1; bus <= maxBusNumber; bus++ {
 		path := fmt.Sprintf("aux.%d.musicianName", bus)
-		if held := s.findClaimOn(s.listMixBuses(bus)); held != nil {
-			state.Publish(path, held.MusicianName)
+		if busClaim := s.findClaimOn(s.listMixBuses(bus)); busClaim != nil {
+			state.Publish(path, busClaim.MusicianName)
 		} else {
 			state.Remove(path)
 		}
 	}
 	overwrittenNames, takeovers := []string{}, []takeoverView{}
-	for _, held := range s.claims {
-		if held.Overwritten != nil {
-			overwrittenNames = append(overwrittenNames, held.MusicianName)
+	for _, busClaim := range s.claims {
+		if busClaim.Overwritten != nil {
+			overwrittenNames = append(overwrittenNames, busClaim.MusicianName)
 		}
 	}
 	for _, entry := range s.takeovers {
@@ -110,8 +110,8 @@ func (s *Service) describeBus(buses []int) busView {
 		ID: buses[0], Buses: buses, Outputs: s.listOutputs(buses), OtherUse: s.findOtherUse(buses),
 		IsMuted: s.mixer.IsAuxMuted(buses[0]), busSettings: s.getSettings(buses),
 	}
-	if held := s.findClaimOn(buses); held != nil {
-		view.MusicianName, view.IsOnline = held.MusicianName, len(s.listHolders(held)) > 0
+	if busClaim := s.findClaimOn(buses); busClaim != nil {
+		view.MusicianName, view.IsOnline = busClaim.MusicianName, len(s.listHolders(busClaim)) > 0
 	}
 	return view
 }
@@ -124,8 +124,8 @@ func (s *Service) listMusicianNames() []string {
 			names, isListed[key] = append(names, name), true
 		}
 	}
-	for _, held := range s.claims {
-		addName(held.MusicianName)
+	for _, busClaim := range s.claims {
+		addName(busClaim.MusicianName)
 	}
 	for _, client := range s.listMusicians() {
 		addName(client.Name)

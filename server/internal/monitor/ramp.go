@@ -29,16 +29,16 @@ func (s *Service) SplitIncreases(writes []console.Write) ([]console.Write, *Ramp
 		plannedValues[write.Parameter] = write.Value
 	}
 	ramp := &Ramp{service: s}
-	for _, held := range s.claims {
-		for _, bus := range s.listClaimedBuses(held) {
+	for _, busClaim := range s.claims {
+		for _, bus := range s.listClaimedBuses(busClaim) {
 			ramp.increases = append(ramp.increases, s.listIncreases(bus, plannedValues)...)
 		}
 	}
 	immediate := slices.Clone(writes)
-	for _, rising := range ramp.increases {
-		immediate = slices.DeleteFunc(immediate, func(write console.Write) bool { return rising.feed.hasParameter(write.Parameter) })
-		if level, _ := rising.feed.getAudibleLevel(s.link.GetValue); level > rising.start {
-			immediate = append(immediate, console.NewWrite(rising.feed.level, rising.start))
+	for _, entry := range ramp.increases {
+		immediate = slices.DeleteFunc(immediate, func(write console.Write) bool { return entry.feed.hasParameter(write.Parameter) })
+		if level, _ := entry.feed.getAudibleLevel(s.link.GetValue); level > entry.start {
+			immediate = append(immediate, console.NewWrite(entry.feed.level, entry.start))
 		}
 	}
 	return immediate, ramp
@@ -73,12 +73,12 @@ func (r *Ramp) Advance() (risingCount int) {
 	if !r.isStarted {
 		r.increases, r.isStarted = r.listUnfinished(), true
 		targetsByBus := map[int]map[send]int{}
-		for _, rising := range r.increases {
-			bus := r.service.listMixBuses(rising.bus)[0]
+		for _, entry := range r.increases {
+			bus := r.service.listMixBuses(entry.bus)[0]
 			if targetsByBus[bus] == nil {
 				targetsByBus[bus] = map[send]int{}
 			}
-			targetsByBus[bus][rising.feed] = rising.target
+			targetsByBus[bus][entry.feed] = entry.target
 		}
 		for bus, targets := range targetsByBus {
 			// A refusal ends this bus's ramp at the quieter levels.
@@ -92,10 +92,10 @@ func (r *Ramp) Advance() (risingCount int) {
 // Stop leaves each level where it is, and returns the parameters that have not reached their target.
 func (r *Ramp) Stop() []*roland.Parameter {
 	var parameters []*roland.Parameter
-	for _, rising := range r.listUnfinished() {
-		r.service.getWriter(rising.bus).cancelMove(rising.feed)
-		r.service.followBus(rising.bus)
-		parameters = append(parameters, rising.feed.level)
+	for _, entry := range r.listUnfinished() {
+		r.service.getWriter(entry.bus).cancelMove(entry.feed)
+		r.service.followBus(entry.bus)
+		parameters = append(parameters, entry.feed.level)
 	}
 	r.increases = nil
 	return parameters
@@ -103,13 +103,13 @@ func (r *Ramp) Stop() []*roland.Parameter {
 
 // listUnfinished leaves out the increases that someone else has taken over.
 func (r *Ramp) listUnfinished() []increase {
-	return slices.DeleteFunc(slices.Clone(r.increases), func(rising increase) bool {
-		moving := r.service.getWriter(rising.bus).moves[rising.feed]
+	return slices.DeleteFunc(slices.Clone(r.increases), func(entry increase) bool {
+		pendingMove := r.service.getWriter(entry.bus).moves[entry.feed]
 		if r.isStarted {
-			return moving == nil || moving.target != rising.target
+			return pendingMove == nil || pendingMove.target != entry.target
 		}
-		level, _ := rising.feed.getAudibleLevel(r.service.link.GetValue)
-		isMutedFader := rising.feed == r.service.getBusFader(rising.bus) && r.service.mixer.IsAuxMuted(rising.bus)
-		return moving != nil || level != rising.start || isMutedFader
+		level, _ := entry.feed.getAudibleLevel(r.service.link.GetValue)
+		isMutedFader := entry.feed == r.service.getBusFader(entry.bus) && r.service.mixer.IsAuxMuted(entry.bus)
+		return pendingMove != nil || level != entry.start || isMutedFader
 	})
 }

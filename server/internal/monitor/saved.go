@@ -28,14 +28,14 @@ func (s *Service) registerMixActions() {
 		"save": s.handleSave, "recall": s.handleRecall, "rename": s.handleRename, "delete": s.handleDelete,
 	} {
 		hub.HandleAsync(s.hub, eventName, action, hub.Musician, func(request *hub.Request, payload mixPayload) error {
-			held, err := s.getOwnClaim(request, payload.AuxBusID)
+			busClaim, err := s.getOwnClaim(request, payload.AuxBusID)
 			if err != nil {
 				return err
 			}
 			if s.storageQueue.Len() >= maxQueuedJobs {
 				return hub.NewError("rate_limited", "%d requests for saved mixes are already waiting", maxQueuedJobs)
 			}
-			return handle(request, held, payload)
+			return handle(request, busClaim, payload)
 		})
 	}
 }
@@ -51,14 +51,14 @@ func (s *Service) queueStorageJob(job func(context.Context) error, done func(err
 }
 
 // handleSave stores the current mix as a new one, or with an id over the musician's earlier one.
-func (s *Service) handleSave(request *hub.Request, held *claim, payload mixPayload) error {
+func (s *Service) handleSave(request *hub.Request, busClaim *claim, payload mixPayload) error {
 	name, err := hub.CleanRequiredName(payload.Name)
 	if err != nil {
 		return err
 	}
 	mix := Mix{
-		ID: payload.ID, ProjectID: s.hub.GetProjectID(), Owner: held.MusicianName, Name: name,
-		AuxBusID: held.Bus, SavedAt: time.Now(), Balance: held.Balance.clone(),
+		ID: payload.ID, ProjectID: s.hub.GetProjectID(), Owner: busClaim.MusicianName, Name: name,
+		AuxBusID: busClaim.Bus, SavedAt: time.Now(), Balance: busClaim.Balance.clone(),
 	}
 	store := s.buildMixUpdate(mix.ID, mix.Owner, func(stored *Mix) {
 		stored.Name, stored.AuxBusID, stored.SavedAt, stored.Balance = mix.Name, mix.AuxBusID, mix.SavedAt, mix.Balance
@@ -69,17 +69,17 @@ func (s *Service) handleSave(request *hub.Request, held *claim, payload mixPaylo
 	}
 	s.changeMixes(store, func(err error) {
 		if err == nil {
-			held.MixID = mix.ID
-			s.markChanged(held)
+			busClaim.MixID = mix.ID
+			s.markChanged(busClaim)
 		}
 		request.Respond(saveResult{ID: mix.ID}, err)
 	})
 	return nil
 }
 
-func (s *Service) handleRecall(request *hub.Request, held *claim, payload mixPayload) error {
+func (s *Service) handleRecall(request *hub.Request, busClaim *claim, payload mixPayload) error {
 	var mix Mix
-	owner := held.MusicianName
+	owner := busClaim.MusicianName
 	s.queueStorageJob(func(ctx context.Context) (err error) {
 		mix, err = s.loadOwnMix(ctx, payload.ID, owner)
 		return err
@@ -94,29 +94,29 @@ func (s *Service) handleRecall(request *hub.Request, held *claim, payload mixPay
 
 // recallMix looks the claim up again, because it may have changed while mix was being loaded.
 func (s *Service) recallMix(request *hub.Request, mix Mix) error {
-	held, err := s.getWritableClaim(request, 0)
+	busClaim, err := s.getWritableClaim(request, 0)
 	if err != nil {
 		return err
 	}
-	if err := s.recallBalance(held, mix.Balance); err != nil {
+	if err := s.recallBalance(busClaim, mix.Balance); err != nil {
 		return err
 	}
-	held.MixID = mix.ID
+	busClaim.MixID = mix.ID
 	return nil
 }
 
-func (s *Service) handleRename(request *hub.Request, held *claim, payload mixPayload) error {
+func (s *Service) handleRename(request *hub.Request, busClaim *claim, payload mixPayload) error {
 	name, err := hub.CleanRequiredName(payload.Name)
 	if err != nil {
 		return err
 	}
-	rename := s.buildMixUpdate(payload.ID, held.MusicianName, func(stored *Mix) { stored.Name = name })
+	rename := s.buildMixUpdate(payload.ID, busClaim.MusicianName, func(stored *Mix) { stored.Name = name })
 	s.changeMixes(rename, func(err error) { request.Respond(nil, err) })
 	return nil
 }
 
-func (s *Service) handleDelete(request *hub.Request, held *claim, payload mixPayload) error {
-	owner := held.MusicianName
+func (s *Service) handleDelete(request *hub.Request, busClaim *claim, payload mixPayload) error {
+	owner := busClaim.MusicianName
 	s.changeMixes(func(ctx context.Context) error {
 		if _, err := s.loadOwnMix(ctx, payload.ID, owner); err != nil {
 			return err
@@ -128,12 +128,10 @@ func (s *Service) handleDelete(request *hub.Request, held *claim, payload mixPay
 
 // loadOwnMix runs off the event loop.
 func (s *Service) loadOwnMix(ctx context.Context, id, owner string) (Mix, error) {
-	mix, isFound, err := s.repository.FindMonitorMix(ctx, id)
+	mix, err := s.repository.FindMonitorMix(ctx, id)
 	switch {
 	case err != nil:
 		return Mix{}, err
-	case !isFound:
-		return Mix{}, hub.NewError(hub.CodeNotFound, "monitor mix %.40q does not exist", id)
 	case !isSameName(mix.Owner, owner):
 		return Mix{}, hub.NewError(hub.CodeForbidden, "monitor mix %s belongs to another musician", id)
 	}

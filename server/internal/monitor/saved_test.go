@@ -3,6 +3,7 @@ package monitor_test
 import (
 	"fmt"
 	"slices"
+	"strconv"
 	"testing"
 	"time"
 
@@ -87,7 +88,7 @@ func TestRenameAndDeleteUpdateTheList(t *testing.T) {
 func TestSavedMixPassesValidation(t *testing.T) {
 	runBridge(t, map[string]int{"auxPairs.3.linked": 1, "inputs.2.sends.6": -207}, func(t *testing.T, h *harness) {
 		id := callAction(claimBus(h, "Singer", 5), "save", payload{"name": "Verse"})["id"].(string)
-		mix, _, err := h.Store.FindMonitorMix(t.Context(), id)
+		mix, err := h.Store.FindMonitorMix(t.Context(), id)
 		require.NoError(t, err)
 		require.NoError(t, mix.Validate())
 		mix.Sources["master"] = monitor.Source{}
@@ -151,4 +152,14 @@ func TestFirstProjectKeepsTheMixesSavedBeforeIt(t *testing.T) {
 		h.Settle()
 		assert.Len(t, singer.Get("monitor.mixes"), 1)
 	})
+}
+
+func TestMixesOfAllMusiciansShareOneLimit(t *testing.T) {
+	owners := make([]string, monitor.MaxMixes+1)
+	for index := range owners {
+		owners[index] = strconv.Itoa(index)
+	}
+
+	assert.NoError(t, monitor.CheckMixLimits(owners[1:]))
+	assert.ErrorContains(t, monitor.CheckMixLimits(owners), "monitorMixes")
 }

@@ -66,8 +66,8 @@ func newSendWriter(h *hub.Hub, bus int, onSettled func()) *sendWriter {
 
 // getIntendedLevel returns the send's target, or else its audible level.
 func (w *sendWriter) getIntendedLevel(feed send, read valueReader) (rawSend int, isKnown bool) {
-	if moving := w.moves[feed]; moving != nil {
-		return moving.target, true
+	if pendingMove := w.moves[feed]; pendingMove != nil {
+		return pendingMove.target, true
 	}
 	return feed.getAudibleLevel(read)
 }
@@ -91,10 +91,10 @@ func (w *sendWriter) apply(change mixChange) error {
 }
 
 func (w *sendWriter) startRamp() {
-	for feed, moving := range w.moves {
+	for feed, pendingMove := range w.moves {
 		// An unknown send starts from silence, because no other level is sure to be no increase.
-		moving.rampStart, _ = feed.getAudibleLevel(w.hub.Console.GetValue)
-		moving.isRamped = moving.target > moving.rampStart
+		pendingMove.rampStart, _ = feed.getAudibleLevel(w.hub.Console.GetValue)
+		pendingMove.isRamped = pendingMove.target > pendingMove.rampStart
 	}
 	w.rampStep, w.waitedIntervalCount = 0, 0
 	w.rampTimer.Reset(rampInterval)
@@ -103,9 +103,9 @@ func (w *sendWriter) startRamp() {
 // advanceRamp takes a step only after the previous one has been sent, because the scheduler would merge the two into a jump.
 func (w *sendWriter) advanceRamp() {
 	hasRampedMove, isSwitchingOn := false, false
-	for _, moving := range w.moves {
-		hasRampedMove = hasRampedMove || moving.isRamped
-		isSwitchingOn = isSwitchingOn || moving.cancelReadBack != nil
+	for _, pendingMove := range w.moves {
+		hasRampedMove = hasRampedMove || pendingMove.isRamped
+		isSwitchingOn = isSwitchingOn || pendingMove.cancelReadBack != nil
 	}
 	if !hasRampedMove {
 		w.onSettled()
@@ -128,33 +128,33 @@ func (w *sendWriter) advanceRamp() {
 }
 
 // getAllowedLevel returns how far the move may have come by now.
-func (w *sendWriter) getAllowedLevel(moving *move) int {
-	if !moving.isRamped || w.rampStep >= rampStepCount {
-		return moving.target
+func (w *sendWriter) getAllowedLevel(pendingMove *move) int {
+	if !pendingMove.isRamped || w.rampStep >= rampStepCount {
+		return pendingMove.target
 	}
-	startStep, targetStep := roland.ConvertLevelToStep(moving.rampStart), roland.ConvertLevelToStep(moving.target)
+	startStep, targetStep := roland.ConvertLevelToStep(pendingMove.rampStart), roland.ConvertLevelToStep(pendingMove.target)
 	step := startStep + (targetStep-startStep)*w.rampStep/rampStepCount
 	if step == startStep {
-		return min(moving.rampStart, moving.target)
+		return min(pendingMove.rampStart, pendingMove.target)
 	}
-	return min(roland.ConvertStepToLevel(step), moving.target)
+	return min(roland.ConvertStepToLevel(step), pendingMove.target)
 }
 
 // writeMoves queues writes, and each move as far as it may go. A refusal gives up every move.
 func (w *sendWriter) writeMoves(writes ...console.Write) error {
 	var switchedOff []send
 	for _, feed := range slices.SortedFunc(maps.Keys(w.moves), func(first, second send) int { return first.level.Index - second.level.Index }) {
-		moving := w.moves[feed]
-		level := w.getAllowedLevel(moving)
+		pendingMove := w.moves[feed]
+		level := w.getAllowedLevel(pendingMove)
 		switch {
 		case !feed.isOff(w.hub.Console.GetValue):
 			writes = append(writes, console.NewWrite(feed.level, level))
-			if level == moving.target {
+			if level == pendingMove.target {
 				w.cancelMove(feed)
 			}
-		case moving.target == roland.SilentLevel:
+		case pendingMove.target == roland.SilentLevel:
 			w.cancelMove(feed)
-		case moving.cancelReadBack != nil:
+		case pendingMove.cancelReadBack != nil:
 			// The level may only fall, so that a drag cannot postpone the switch until it would be a jump.
 			written, _ := w.hub.Console.GetValue(feed.level)
 			writes = append(writes, console.NewWrite(feed.level, min(level, written.Raw)))
@@ -175,10 +175,10 @@ func (w *sendWriter) writeMoves(writes ...console.Write) error {
 }
 
 func (w *sendWriter) switchOnAfterReadBack(feed send) {
-	moving := w.moves[feed]
+	pendingMove := w.moves[feed]
 	isLevel := func(parameter *roland.Parameter) bool { return parameter == feed.level }
-	moving.cancelReadBack = w.hub.Console.AwaitSettled(isLevel, readBackTimeout, func(isSettled bool) {
-		moving.cancelReadBack = nil
+	pendingMove.cancelReadBack = w.hub.Console.AwaitSettled(isLevel, readBackTimeout, func(isSettled bool) {
+		pendingMove.cancelReadBack = nil
 		if !isSettled || w.write([]console.Write{console.NewWrite(feed.onSwitch, 1)}) != nil || w.writeMoves() != nil {
 			w.cancelMove(feed)
 			w.onSettled()
@@ -196,8 +196,8 @@ func (w *sendWriter) buildEdit(writes []console.Write, tag string) hub.Edit {
 
 // cancelMove leaves the send where it is.
 func (w *sendWriter) cancelMove(feed send) {
-	if moving := w.moves[feed]; moving != nil && moving.cancelReadBack != nil {
-		moving.cancelReadBack()
+	if pendingMove := w.moves[feed]; pendingMove != nil && pendingMove.cancelReadBack != nil {
+		pendingMove.cancelReadBack()
 	}
 	delete(w.moves, feed)
 }

@@ -2,6 +2,7 @@ package project_test
 
 import (
 	"fmt"
+	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -69,5 +70,16 @@ func TestUndoOfEarlierSendKeepsMixOfReopenedProject(t *testing.T) {
 		f.WaitForRecall()
 
 		assert.True(t, expected.Equals(loadProject(t, f, id).Mix))
+	})
+}
+
+func TestBurstOfRoutingSavesIsStoredInFull(t *testing.T) {
+	const saveCount = 150
+	projecttest.Run(t, func(t *testing.T, f *fixture) {
+		save := projecttest.Request{Client: f.Engineer, Event: "routing", Payload: `{"action":"save","name":"Tracking"}`}
+
+		f.DispatchWhileDiskIsBusy(slices.Repeat([]projecttest.Request{save}, saveCount)...)
+
+		assert.Equal(t, saveCount, len(f.ListNames("routing.profiles")))
 	})
 }

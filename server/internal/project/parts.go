@@ -21,7 +21,7 @@ const (
 
 var (
 	allParts       = []Part{PartMix, PartRouting, PartVTracks, PartMarkers}
-	partsBesideMix = []Part{PartRouting, PartVTracks, PartMarkers}
+	partsExceptMix = []Part{PartRouting, PartVTracks, PartMarkers}
 )
 
 // The values of the path "project.mixState".

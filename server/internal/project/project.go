@@ -98,12 +98,12 @@ func (s *Service) CaptureLiveMix() *snapshot.Snapshot {
 // ReplaceAll saves the open project, holds back every request and save while replace
 // exchanges the stored records and hub.ProjectIDPath, and then opens that project.
 func (s *Service) ReplaceAll(replace func(finish func(error)), done func(error)) {
-	s.queue.Add(func(finishTurn func()) {
+	s.queue.Add(func(finishOperation func()) {
 		finish := func(err error) {
 			s.isReplacingAll = false
 			s.scheduleSave()
 			done(err)
-			finishTurn()
+			finishOperation()
 		}
 		s.Save(func(err error) {
 			if err != nil {

@@ -122,6 +122,8 @@ func ValidateLayoutValue(path string, value json.RawMessage) error {
 	switch {
 	case !IsLayoutValue(path):
 		return fmt.Errorf("a project has no value %.80q", path)
+	case string(value) == "null":
+		return fmt.Errorf("%s is null; leave it out instead", path)
 	case scene.IsStoredValue(path):
 		return scene.ValidateStoredValue(path, value)
 	default:

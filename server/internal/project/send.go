@@ -103,7 +103,7 @@ func (s *Service) attachMix() {
 	if !s.open.Mix.IsWithin(attached.Mix) {
 		s.scenes.StoreAutomatic(scene.ReasonProjectMix, s.open.Mix)
 	}
-	s.open, s.detachedParts = &attached, partsBesideMix
+	s.open, s.detachedParts = &attached, partsExceptMix
 }
 
 // sendMarkers adds the project's markers that the console lacks, and deletes none.

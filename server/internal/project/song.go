@@ -36,7 +36,7 @@ func (s *Service) decideSync(sync snapshot.Sync, songKey string, mix snapshot.Sn
 		s.detachedParts = allParts
 	case sync.WasReconnected && !s.isDetached(PartMix):
 		// The automatic scene holds only the mix, so the other parts follow again only if they still match.
-		s.detachedParts = partsBesideMix
+		s.detachedParts = partsExceptMix
 	}
 	s.autosave()
 	if id := s.findProjectOfSong(songKey); isNewSong && id != "" {

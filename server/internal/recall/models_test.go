@@ -8,6 +8,7 @@ import (
 	"longthrow/server/internal/bridge/bridgetest"
 	"longthrow/server/internal/console/consoletest"
 	"longthrow/server/internal/project/projecttest"
+	"longthrow/server/internal/roland"
 )
 
 func runOnVS1680(t *testing.T, test func(t *testing.T, f *fixture)) {
@@ -109,4 +110,21 @@ func TestRecallWritesNothingToModelWithoutMixerAddresses(t *testing.T) {
 
 		assert.Equal(t, 0.0, f.Recall(id, nil)["changeCount"])
 	})
+}
+
+func TestRecallWritesOnlyTheChangedFaderOnEachModel(t *testing.T) {
+	for _, modelID := range []string{"vs-2400cd", "vs-1880", "vs-890", "vs-880ex", "vsr-880"} {
+		t.Run(modelID, func(t *testing.T) {
+			projecttest.RunWithOptions(t, bridgetest.Options{ModelID: modelID, EffectCount: 2}, func(t *testing.T, f *fixture) {
+				setAll(f, payload{"tracks.1.fader": 90, "tracks.2.fader": 70})
+				id := f.StoreScene("Verse")
+				setAll(f, payload{"tracks.1.fader": 20})
+
+				f.Recall(id, nil)
+
+				assert.Equal(t, []string{"tracks.1.fader"}, f.Console.ListWrittenPaths())
+				assert.Equal(t, roland.ConvertStepToLevel(90), f.Console.GetRaw("tracks.1.fader"))
+			})
+		})
+	}
 }

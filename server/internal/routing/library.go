@@ -51,29 +51,18 @@ func (s *Service) reloadProfiles(done func()) {
 	})
 }
 
-// changeProfiles runs change off the event loop, and answers with refusal if it reports
-// that nothing was stored, or else with result once clients have the new list.
-func (s *Service) changeProfiles(request *hub.Request, result any, refusal error, change func(context.Context) (bool, error)) {
-	s.hub.Loop.Offload(func(ctx context.Context) error {
-		isStored, err := change(ctx)
-		if err == nil && !isStored {
-			return refusal
-		}
-		return err
-	}, func(err error) {
+// changeProfiles runs change off the event loop, and responds with result once clients have the new list.
+func (s *Service) changeProfiles(result any, respond hub.Respond, change func(context.Context) error) {
+	s.hub.Loop.Offload(change, func(err error) {
 		if err != nil {
-			request.Respond(nil, hub.NewStorageError(err))
+			respond(nil, hub.NewStorageError(err))
 			return
 		}
-		s.reloadProfiles(func() { request.Respond(result, nil) })
+		s.reloadProfiles(func() { respond(result, nil) })
 	})
 }
 
-func newNotFoundError(id string) error {
-	return hub.NewError(hub.CodeNotFound, "routing profile %.40q does not exist", id)
-}
-
-func (s *Service) handleSave(request *hub.Request, payload profilePayload) error {
+func (s *Service) handleSave(_ *hub.Request, payload profilePayload, respond hub.Respond) error {
 	name, err := hub.CleanRequiredName(payload.Name)
 	if err != nil {
 		return err
@@ -85,9 +74,8 @@ func (s *Service) handleSave(request *hub.Request, payload profilePayload) error
 		ID: uuid.NewString(), ProjectID: s.hub.GetProjectID(), Name: name,
 		ModelID: s.link.Profile().ID, Patches: s.capturePatches(), CreatedAt: time.Now().UTC(),
 	}
-	refusal := hub.NewLimitError("routingProfiles", MaxProfileCount)
-	s.changeProfiles(request, map[string]string{"id": profile.ID}, refusal, func(ctx context.Context) (bool, error) {
-		return s.repository.CreateRoutingProfile(ctx, profile, MaxProfileCount)
+	s.changeProfiles(map[string]string{"id": profile.ID}, respond, func(ctx context.Context) error {
+		return s.repository.CreateRoutingProfile(ctx, profile)
 	})
 	return nil
 }
@@ -102,19 +90,19 @@ func (s *Service) capturePatches() map[string]any {
 	return patches
 }
 
-func (s *Service) handleRename(request *hub.Request, payload profilePayload) error {
+func (s *Service) handleRename(_ *hub.Request, payload profilePayload, respond hub.Respond) error {
 	name, err := hub.CleanRequiredName(payload.Name)
 	if err != nil {
 		return err
 	}
-	s.changeProfiles(request, nil, newNotFoundError(payload.ID), func(ctx context.Context) (bool, error) {
+	s.changeProfiles(nil, respond, func(ctx context.Context) error {
 		return s.repository.RenameRoutingProfile(ctx, payload.ID, name)
 	})
 	return nil
 }
 
-func (s *Service) handleDelete(request *hub.Request, payload profilePayload) error {
-	s.changeProfiles(request, nil, newNotFoundError(payload.ID), func(ctx context.Context) (bool, error) {
+func (s *Service) handleDelete(_ *hub.Request, payload profilePayload, respond hub.Respond) error {
+	s.changeProfiles(nil, respond, func(ctx context.Context) error {
 		return s.repository.DeleteRoutingProfile(ctx, payload.ID)
 	})
 	return nil

@@ -58,10 +58,7 @@ func (s *Service) handleLoad(request *hub.Request, payload profilePayload) error
 func (s *Service) fetchPlan(request *hub.Request, id string, use func(loadPlan)) {
 	var profile Profile
 	s.hub.Loop.Offload(func(ctx context.Context) (err error) {
-		var exists bool
-		if profile, exists, err = s.repository.FindRoutingProfile(ctx, id); err == nil && !exists {
-			return newNotFoundError(id)
-		}
+		profile, err = s.repository.FindRoutingProfile(ctx, id)
 		return err
 	}, func(err error) {
 		switch err := cmp.Or(hub.NewStorageError(err), s.checkSynced()); {
@@ -85,7 +82,7 @@ func (s *Service) planLoad(profile Profile) loadPlan {
 	}
 	for _, difference := range differences {
 		path := difference.Parameter.Path
-		entry := change{Path: path, From: s.link.GetView(path), To: difference.getView(), Reason: s.findObstacle(difference, planned)}
+		entry := change{Path: path, From: s.link.GetView(path), To: difference.getView(), Reason: s.findRefusalReason(difference, planned)}
 		if entry.Reason != "" {
 			delete(planned, path)
 			plan.Skipped = append(plan.Skipped, entry)

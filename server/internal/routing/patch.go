@@ -66,7 +66,7 @@ func (s *Service) isConsoleLinked(parameter *roland.Parameter) bool {
 	return s.link.IsOn(parameter.InstancePath+".consoleLink") || s.link.IsOn(formatPartnerID(parameter)+".consoleLink")
 }
 
-// handlePatch turns one `set` into one edit, with the other half of a pair and the inserts that must give way.
+// handlePatch turns one `set` into one edit, with the other half of a pair and the removal of conflicting inserts.
 func (s *Service) handlePatch(request *hub.Request, set hub.Set) (hub.Edit, error) {
 	if err := s.checkSynced(); err != nil {
 		return hub.Edit{}, err

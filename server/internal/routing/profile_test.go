@@ -175,7 +175,7 @@ func TestSavePastTheLimitIsRefused(t *testing.T) {
 	runWith(t, nil, func(t *testing.T, f fixture) {
 		for index := range routing.MaxProfileCount {
 			profile := routing.Profile{ID: strconv.Itoa(index), Patches: views{}}
-			_, err := f.Store.CreateRoutingProfile(t.Context(), profile, routing.MaxProfileCount)
+			err := f.Store.CreateRoutingProfile(t.Context(), profile)
 			require.NoError(t, err)
 		}
 

@@ -7,6 +7,7 @@ import (
 	"strings"
 
 	"longthrow/server/internal/console"
+	"longthrow/server/internal/eventloop"
 	"longthrow/server/internal/hub"
 	"longthrow/server/internal/monitor"
 	"longthrow/server/internal/roland"
@@ -21,15 +22,15 @@ const (
 	codeLoadIncomplete = "profile_load_incomplete"
 )
 
-// Repository stores the routing profiles. A method that takes an id reports whether the profile exists.
+// Repository stores the routing profiles. Its methods block on the disk, and refuse an unknown id with `not_found`.
 type Repository interface {
 	// ListRoutingProfiles returns the project's profiles, newest first, without their Patches.
 	ListRoutingProfiles(ctx context.Context, projectID string) ([]Profile, error)
-	FindRoutingProfile(ctx context.Context, id string) (Profile, bool, error)
-	// CreateRoutingProfile stores nothing, and returns false, when maxCount profiles exist.
-	CreateRoutingProfile(ctx context.Context, profile Profile, maxCount int) (bool, error)
-	RenameRoutingProfile(ctx context.Context, id, name string) (bool, error)
-	DeleteRoutingProfile(ctx context.Context, id string) (bool, error)
+	FindRoutingProfile(ctx context.Context, id string) (Profile, error)
+	// CreateRoutingProfile refuses more than MaxProfileCount.
+	CreateRoutingProfile(ctx context.Context, profile Profile) error
+	RenameRoutingProfile(ctx context.Context, id, name string) error
+	DeleteRoutingProfile(ctx context.Context, id string) error
 }
 
 // Service is the feature's state on the event loop.
@@ -54,9 +55,10 @@ func New(ctx context.Context, h *hub.Hub, repository Repository, monitors *monit
 	s.publishProfiles(profiles)
 
 	hub.Handle(h, eventName, "listSources", hub.Engineer, s.handleListSources)
-	hub.HandleAsync(h, eventName, "save", hub.Engineer, s.handleSave)
-	hub.HandleAsync(h, eventName, "rename", hub.Engineer, s.handleRename)
-	hub.HandleAsync(h, eventName, "delete", hub.Engineer, s.handleDelete)
+	storageQueue := &eventloop.Queue{}
+	hub.HandleQueued(h, storageQueue, eventName, "save", s.handleSave)
+	hub.HandleQueued(h, storageQueue, eventName, "rename", s.handleRename)
+	hub.HandleQueued(h, storageQueue, eventName, "delete", s.handleDelete)
 	hub.HandleAsync(h, eventName, "preview", hub.Engineer, s.handlePreview)
 	hub.HandleAsync(h, eventName, "load", hub.Engineer, s.handleLoad)
 	h.AddGuard(s.guardClaimedBuses)

@@ -34,15 +34,15 @@ func (s *Service) getView(planned overlay, path string) any {
 
 // checkPatch returns nil when the console can take candidate once planned has been written.
 func (s *Service) checkPatch(candidate patch, planned overlay) error {
-	if reason := s.findObstacle(candidate, planned); reason != "" {
+	if reason := s.findRefusalReason(candidate, planned); reason != "" {
 		return hub.NewError(codeIllegalPatch, "patch %s = %v: refused for reason %s", candidate.Parameter.Path, candidate.getView(), reason).
 			With("reason", reason)
 	}
 	return s.link.CheckWritable(candidate.Parameter)
 }
 
-// findObstacle returns the reason for which candidate is illegal, or "".
-func (s *Service) findObstacle(candidate patch, planned overlay) string {
+// findRefusalReason returns the reason for which candidate is illegal, or "".
+func (s *Service) findRefusalReason(candidate patch, planned overlay) string {
 	parameter, choice := candidate.Parameter, candidate.getChoice()
 	field, number := parseField(parameter)
 	isOutput := isJackOutput(parameter)
@@ -58,7 +58,7 @@ func (s *Service) findObstacle(candidate patch, planned overlay) string {
 		return reasonTrackDirect
 	case isOutput && s.link.IsOn("outputs.surround") && slices.Contains(surroundChoices, choice):
 		return reasonSurround
-	case s.closesLoop(candidate, planned):
+	case s.createsFeedbackLoop(candidate, planned):
 		return reasonFeedback
 	}
 	return ""
@@ -69,8 +69,8 @@ func isJackOutput(parameter *roland.Parameter) bool {
 	return parameter.Section() == "outputs" && parameter.Path != monitorSourcePath
 }
 
-// closesLoop reports whether candidate feeds a track or an effect with its own output.
-func (s *Service) closesLoop(candidate patch, planned overlay) bool {
+// createsFeedbackLoop reports whether candidate feeds a track or an effect with its own output.
+func (s *Service) createsFeedbackLoop(candidate patch, planned overlay) bool {
 	parameter := candidate.Parameter
 	field, number := parseField(parameter)
 	switch {

@@ -54,15 +54,10 @@ func (s *Store) ListMonitorMixes(ctx context.Context, projectID string) ([]monit
 }
 
 // FindMonitorMix returns the mix that has id, in any project.
-func (s *Store) FindMonitorMix(ctx context.Context, id string) (monitor.Mix, bool, error) {
-	var rows []monitorMix
-	if err := s.read(ctx, func(tx *gorm.DB) error { return tx.Where("id = ?", id).Find(&rows).Error }); err != nil {
-		return monitor.Mix{}, false, fmt.Errorf("find monitor mix %q: %w", id, err)
-	}
-	if len(rows) == 0 {
-		return monitor.Mix{}, false, nil
-	}
-	return rows[0].convertToMix(), true, nil
+func (s *Store) FindMonitorMix(ctx context.Context, id string) (monitor.Mix, error) {
+	var row monitorMix
+	err := s.read(ctx, func(tx *gorm.DB) error { return findRow(tx, id, &row) })
+	return row.convertToMix(), err
 }
 
 // CreateMonitorMix stores mix, unless monitor.CheckMixLimits refuses it.

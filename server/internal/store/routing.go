@@ -7,6 +7,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"longthrow/server/internal/project"
 	"longthrow/server/internal/routing"
 )
 
@@ -47,22 +48,20 @@ func (s *Store) ListRoutingProfiles(ctx context.Context, projectID string) ([]ro
 }
 
 // FindRoutingProfile returns the profile that has id, in any project.
-func (s *Store) FindRoutingProfile(ctx context.Context, id string) (routing.Profile, bool, error) {
-	var rows []routingProfile
-	if err := s.read(ctx, func(tx *gorm.DB) error { return tx.Where("id = ?", id).Find(&rows).Error }); err != nil {
-		return routing.Profile{}, false, fmt.Errorf("find routing profile %q: %w", id, err)
-	}
-	if len(rows) == 0 {
-		return routing.Profile{}, false, nil
-	}
-	return rows[0].convertToProfile(), true, nil
+func (s *Store) FindRoutingProfile(ctx context.Context, id string) (routing.Profile, error) {
+	var row routingProfile
+	err := s.read(ctx, func(tx *gorm.DB) error { return findRow(tx, id, &row) })
+	return row.convertToProfile(), err
 }
 
-// CreateRoutingProfile stores profile, or returns false when maxCount profiles exist.
-func (s *Store) CreateRoutingProfile(ctx context.Context, profile routing.Profile, maxCount int) (bool, error) {
-	var count int64
-	err := s.write(ctx, func(tx *gorm.DB) (err error) {
-		if err := tx.Model(&routingProfile{}).Count(&count).Error; err != nil || count >= int64(maxCount) {
+// CreateRoutingProfile stores profile, unless routing.MaxProfileCount profiles exist.
+func (s *Store) CreateRoutingProfile(ctx context.Context, profile routing.Profile) error {
+	return s.write(ctx, func(tx *gorm.DB) (err error) {
+		var count int64
+		if err := tx.Model(&routingProfile{}).Count(&count).Error; err != nil {
+			return fmt.Errorf("count routing profiles: %w", err)
+		}
+		if err := (project.Usage{RoutingProfileCount: int(count) + 1}).Check(); err != nil {
 			return err
 		}
 		if profile.ProjectID, err = resolveProjectID(tx, profile.ProjectID); err != nil {
@@ -70,24 +69,16 @@ func (s *Store) CreateRoutingProfile(ctx context.Context, profile routing.Profil
 		}
 		return tx.Create(new(newRoutingProfileRow(profile))).Error
 	})
-	return err == nil && count < int64(maxCount), err
 }
 
-// RenameRoutingProfile returns false when no profile has id.
-func (s *Store) RenameRoutingProfile(ctx context.Context, id, name string) (bool, error) {
-	return s.changeRoutingProfile(ctx, id, func(query *gorm.DB) *gorm.DB { return query.Update("name", name) })
-}
-
-// DeleteRoutingProfile returns false when no profile has id.
-func (s *Store) DeleteRoutingProfile(ctx context.Context, id string) (bool, error) {
-	return s.changeRoutingProfile(ctx, id, func(query *gorm.DB) *gorm.DB { return query.Delete(&routingProfile{}) })
-}
-
-func (s *Store) changeRoutingProfile(ctx context.Context, id string, change func(query *gorm.DB) *gorm.DB) (exists bool, err error) {
-	err = s.write(ctx, func(tx *gorm.DB) error {
-		result := change(tx.Model(&routingProfile{}).Where("id = ?", id))
-		exists = result.RowsAffected > 0
-		return result.Error
+// RenameRoutingProfile renames the profile that has id.
+func (s *Store) RenameRoutingProfile(ctx context.Context, id, name string) error {
+	return s.write(ctx, func(tx *gorm.DB) error {
+		return checkAffected(tx.Model(&routingProfile{}).Where("id = ?", id).Update("name", name), id)
 	})
-	return exists, err
+}
+
+// DeleteRoutingProfile deletes the profile that has id.
+func (s *Store) DeleteRoutingProfile(ctx context.Context, id string) error {
+	return s.write(ctx, func(tx *gorm.DB) error { return checkAffected(tx.Where("id = ?", id).Delete(&routingProfile{}), id) })
 }
