@@ -95,6 +95,7 @@ function printAddresses(options, bridge, panel, gateway) {
   Web console      http://${host}:${options['web-port']}   (engineer PIN ${TEST_PIN})
   Simulator panel  ${panel.url}
   Server           http://${host}:${bridge.port}   (serves the web console as built at startup)
+  Owner API        ${bridge.url}/api/v1   (bearer token ${bridge.ownerToken})
   Phone app        adb reverse tcp:${gateway.port} tcp:${gateway.port}
                    adb reverse tcp:${options['metro-port']} tcp:${options['metro-port']}
 
