@@ -1,11 +1,9 @@
-import {useId, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import Button from '../components/Button';
 import TextField from '../components/TextField';
 import {CANCELLED} from '../store/request';
-import {askConfirmation} from '../store/useNoticeStore';
 import {describeError} from '../utils/messages';
-import BottomSheet from './BottomSheet';
+import FormSheet from './FormSheet';
 
 const MAX_NAME_LENGTH = 60;
 
@@ -26,15 +24,12 @@ export default function NamePromptSheet({
   children,
 }) {
   const {t} = useTranslation();
-  const formId = useId();
   const [text, setText] = useState(initialName);
   const [error, setError] = useState('');
   const [isSaving, setIsSaving] = useState(false);
   const name = text.trim();
 
-  async function submitName(event) {
-    event.preventDefault();
-    event.stopPropagation();
+  async function submitName() {
     if (!name && !isOptional) {
       setError(t('name.empty'));
     } else if ([...name].length > maxLength) {
@@ -51,50 +46,29 @@ export default function NamePromptSheet({
     }
   }
 
-  async function dismissSheet() {
-    const question = {
-      title: t('name.discardTitle'),
-      confirmLabel: t('actions.discard'),
-      cancelLabel: t('actions.keepEditing'),
-      isDestructive: true,
-    };
-    if (text === initialName || (await askConfirmation(question))) {
-      onClose();
-    }
-  }
-
   function changeText(newText) {
     setText(newText);
     setError('');
   }
 
   return (
-    <BottomSheet
+    <FormSheet
       title={title}
-      onClose={dismissSheet}
-      footer={
-        <>
-          <Button isPill onClick={() => onClose()}>
-            {t('actions.cancel')}
-          </Button>
-          <Button isPill variant="primary" type="submit" form={formId}>
-            {submitLabel ?? t('actions.save')}
-          </Button>
-        </>
-      }>
-      <form id={formId} noValidate onSubmit={submitName}>
-        <TextField
-          autoFocus
-          enterKeyHint="done"
-          label={label ?? t('name.label')}
-          hint={hint}
-          error={error}
-          value={text}
-          onChange={changeText}
-          onFocus={event => event.target.select()}
-        />
-        {children}
-      </form>
-    </BottomSheet>
+      submitLabel={submitLabel}
+      isEdited={text !== initialName}
+      onSubmit={submitName}
+      onClose={onClose}>
+      <TextField
+        autoFocus
+        enterKeyHint="done"
+        label={label ?? t('name.label')}
+        hint={hint}
+        error={error}
+        value={text}
+        onChange={changeText}
+        onFocus={event => event.target.select()}
+      />
+      {children}
+    </FormSheet>
   );
 }

@@ -1,11 +1,10 @@
-import {useId, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '../../../components/Button';
 import TextField from '../../../components/TextField';
 import useValue from '../../../hooks/useValue';
-import BottomSheet from '../../../modals/BottomSheet';
+import FormSheet from '../../../modals/FormSheet';
 import {CANCELLED} from '../../../store/request';
-import {askConfirmation} from '../../../store/useNoticeStore';
 import {describeError} from '../../../utils/messages';
 import {getPlayheadSeconds} from '../actions';
 import {formatTime, MAX_SECONDS, parseTime} from '../time';
@@ -29,7 +28,6 @@ export default function TimePromptSheet({
   onClose,
 }) {
   const {t} = useTranslation('daw');
-  const formId = useId();
   const isPositionKnown = useValue('transport.isPositionKnown');
   const [entries, setEntries] = useState(() =>
     fields.map(field => createEntry(field.seconds)),
@@ -43,8 +41,7 @@ export default function TimePromptSheet({
     setError(null);
   }
 
-  async function submitTimes(event) {
-    event.preventDefault();
+  async function submitTimes() {
     const times = entries.map(entry => entry.seconds);
     const index = times.findIndex(seconds => !(seconds <= MAX_SECONDS));
     if (index >= 0) {
@@ -60,59 +57,38 @@ export default function TimePromptSheet({
     }
   }
 
-  async function dismissSheet() {
-    const question = {
-      title: t('name.discardTitle'),
-      confirmLabel: t('actions.discard'),
-      cancelLabel: t('actions.keepEditing'),
-      isDestructive: true,
-    };
-    if (!isEdited || (await askConfirmation(question))) {
-      onClose();
-    }
-  }
-
   return (
-    <BottomSheet
+    <FormSheet
       title={title}
-      onClose={dismissSheet}
-      footer={
-        <>
-          <Button isPill onClick={onClose}>
-            {t('actions.cancel')}
-          </Button>
-          <Button isPill variant="primary" type="submit" form={formId}>
-            {submitLabel ?? t('actions.save')}
-          </Button>
-        </>
-      }>
-      <form id={formId} noValidate onSubmit={submitTimes}>
-        {fields.map(({label}, index) => (
-          <div key={label} className={styles.timeField}>
-            <TextField
-              autoFocus={!offersPlayhead}
-              label={label}
-              hint={t('time.hint')}
-              error={error?.index === index && error.text}
-              value={entries[index].text}
-              onChange={text =>
-                changeEntry(index, {text, seconds: parseTime(text)})
-              }
-              onFocus={event => event.target.select()}
-            />
-            {offersPlayhead && (
-              <Button
-                aria-label={t('time.usePlayhead', {label})}
-                disabled={!isPositionKnown}
-                onClick={() =>
-                  changeEntry(index, createEntry(getPlayheadSeconds()))
-                }>
-                {t('time.playhead')}
-              </Button>
-            )}
-          </div>
-        ))}
-      </form>
-    </BottomSheet>
+      submitLabel={submitLabel}
+      isEdited={isEdited}
+      onSubmit={submitTimes}
+      onClose={onClose}>
+      {fields.map(({label}, index) => (
+        <div key={label} className={styles.timeField}>
+          <TextField
+            autoFocus={!offersPlayhead}
+            label={label}
+            hint={t('time.hint')}
+            error={error?.index === index && error.text}
+            value={entries[index].text}
+            onChange={text =>
+              changeEntry(index, {text, seconds: parseTime(text)})
+            }
+            onFocus={event => event.target.select()}
+          />
+          {offersPlayhead && (
+            <Button
+              aria-label={t('time.usePlayhead', {label})}
+              disabled={!isPositionKnown}
+              onClick={() =>
+                changeEntry(index, createEntry(getPlayheadSeconds()))
+              }>
+              {t('time.playhead')}
+            </Button>
+          )}
+        </div>
+      ))}
+    </FormSheet>
   );
 }
