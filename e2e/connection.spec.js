@@ -93,6 +93,30 @@ test('moves made without a link never reach the console', async ({
   await expectNoWrites(page, simulator);
 });
 
+test('Record pressed without a link never reaches the console', async ({
+  page,
+  faultyProxy,
+  simulator,
+}) => {
+  await page.goto('/daw');
+  await getButton(page, 'Arm Track 3').click();
+  await getButton(page, 'Record').click();
+  await expect(getButton(page, 'Start recording')).toBeEnabled();
+  faultyProxy.stallHandshakes(Infinity);
+  faultyProxy.silenceWebSockets();
+  await getButton(page, 'Start recording').click();
+  await expect(getBanner(page, 'Reconnecting')).toBeVisible();
+  await expect(getButton(page, 'Record')).toBeDisabled();
+  await page.keyboard.press('r');
+  faultyProxy.stallHandshakes(0);
+  await expect(getBanner(page, 'Reconnecting')).toBeHidden();
+
+  // Transport commands keep their order, so a buffered Record would precede Play.
+  await getButton(page, 'Play').click();
+  await expect.poll(() => simulator.getTransport().state).toBe('playing');
+  expect(simulator.getTakes()).toEqual([]);
+});
+
 test.describe('with a PIN', () => {
   test.use({bridgeOptions: {pin: TEST_PIN}});
 

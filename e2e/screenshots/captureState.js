@@ -1,5 +1,6 @@
 const path = require('node:path');
 const {VIEWPORTS} = require('../../dev/harness/browser');
+const {expectAccessible} = require('../support/accessibility');
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../build/screenshots');
 
@@ -12,12 +13,12 @@ async function waitForLayout() {
 }
 
 /**
- * Saves `page` as build/screenshots/NAME-WIDTHxHEIGHT.png at each of
- * `viewports` (by default all five), then restores its size.
+ * Saves `page` as build/screenshots/NAME-WIDTHxHEIGHT.png at each of the five
+ * sizes, then restores its size and expects axe-core to find no violation.
  */
-async function captureState(page, name, viewports = Object.values(VIEWPORTS)) {
+async function captureState(page, name) {
   const originalViewport = page.viewportSize();
-  for (const viewport of viewports) {
+  for (const viewport of Object.values(VIEWPORTS)) {
     await page.setViewportSize(viewport);
     await page.evaluate(waitForLayout);
     const fileName = `${name}-${viewport.width}x${viewport.height}.png`;
@@ -27,6 +28,8 @@ async function captureState(page, name, viewports = Object.values(VIEWPORTS)) {
     });
   }
   await page.setViewportSize(originalViewport);
+  await page.evaluate(waitForLayout);
+  await expectAccessible(page);
 }
 
 module.exports = {captureState};

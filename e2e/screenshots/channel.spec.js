@@ -1,5 +1,4 @@
 const {expect, test} = require('../fixtures');
-const {expectAccessible} = require('../support/accessibility');
 const {getButton, getSlider} = require('../support/mixer');
 const {captureState} = require('./captureState');
 
@@ -23,11 +22,6 @@ const VOCAL_VALUES = {
   'dyn.comp.gainDb': 4,
 };
 
-async function captureAccessibleState(page, name) {
-  await expectAccessible(page);
-  await captureState(page, name);
-}
-
 async function shapeVocal(bridge) {
   const client = await bridge.connectClient();
   await client.call('mixer', {
@@ -40,40 +34,44 @@ async function shapeVocal(bridge) {
 test('Channel and Sends', async ({page}) => {
   await page.goto('/channel/inputs.3');
   await expect(getSlider(page, 'Attenuator')).toBeEnabled();
-  await captureAccessibleState(page, 'channel');
+  await captureState(page, 'channel');
+
+  await getButton(page, 'Name all').click();
+  await captureState(page, 'channel-names');
+  await getButton(page, 'Cancel').click();
 
   await page.getByRole('button', {name: 'choose another channel'}).click();
-  await captureAccessibleState(page, 'channel-picker');
+  await captureState(page, 'channel-picker');
 
   await page.goto('/channel/inputs.8/sends');
   await expect(getSlider(page, 'Send to AUX 5')).toBeEnabled();
-  await captureAccessibleState(page, 'channel-sends');
+  await captureState(page, 'channel-sends');
 });
 
 test('AUX, DCA, master and a missing channel', async ({page}) => {
   for (const channelId of ['aux.5', 'dcas.1', 'master']) {
     await page.goto(`/channel/${channelId}`);
     await expect(getButton(page, 'Red')).toBeEnabled();
-    await captureAccessibleState(page, `channel-${channelId.split('.')[0]}`);
+    await captureState(page, `channel-${channelId.split('.')[0]}`);
   }
   await page.goto('/channel/inputs.99');
   await expect(page.getByText('No such channel')).toBeVisible();
-  await captureAccessibleState(page, 'channel-missing');
+  await captureState(page, 'channel-missing');
 });
 
 test('EQ', async ({page, bridge, simulator}) => {
   await shapeVocal(bridge);
   await page.goto('/channel/inputs.8/eq');
   await getButton(page, 'High mid point').click();
-  await captureAccessibleState(page, 'channel-eq');
+  await captureState(page, 'channel-eq');
 
   await page.getByRole('switch', {name: 'Low mid band on'}).click();
   await getButton(page, 'Bypass').click();
-  await captureAccessibleState(page, 'channel-eq-bypassed');
+  await captureState(page, 'channel-eq-bypassed');
 
   simulator.unplug();
   await expect(getButton(page, 'Bypass')).toBeDisabled();
-  await captureAccessibleState(page, 'channel-eq-disconnected');
+  await captureState(page, 'channel-eq-disconnected');
 });
 
 test('Dynamics', async ({page, bridge, simulator}) => {
@@ -81,16 +79,16 @@ test('Dynamics', async ({page, bridge, simulator}) => {
   simulator.setSignal('input', 8, {levelDb: -12, isSteady: true});
   await page.goto('/channel/inputs.8/dynamics');
   await expect(page.getByTestId('live-level')).toBeVisible();
-  await captureAccessibleState(page, 'channel-dynamics');
+  await captureState(page, 'channel-dynamics');
 
   await page.getByRole('tab', {name: 'Both'}).click();
   await getButton(page, 'Use both').click();
   await expect(getButton(page, 'Use both')).toBeHidden();
-  await captureAccessibleState(page, 'channel-dynamics-both');
+  await captureState(page, 'channel-dynamics-both');
 
   await page.goto('/channel/tracks.1/dynamics');
   await expect(page.getByText('has switched off')).toBeVisible();
-  await captureAccessibleState(page, 'channel-dynamics-unavailable');
+  await captureState(page, 'channel-dynamics-unavailable');
 });
 
 test.describe('VS-1680', () => {
@@ -99,9 +97,9 @@ test.describe('VS-1680', () => {
   test('EQ and Sends', async ({page}) => {
     await page.goto('/channel/tracks.1/eq');
     await expect(getSlider(page, 'Mid gain')).toBeEnabled();
-    await captureAccessibleState(page, 'channel-eq-positions');
+    await captureState(page, 'channel-eq-positions');
 
     await page.getByRole('tab', {name: 'Sends'}).click();
-    await captureAccessibleState(page, 'channel-sends-stereo');
+    await captureState(page, 'channel-sends-stereo');
   });
 });

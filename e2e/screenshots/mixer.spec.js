@@ -3,6 +3,9 @@ const {expect, test} = require('../fixtures');
 const {getButton, getSlider} = require('../support/mixer');
 const {captureState} = require('./captureState');
 
+const MAX_MUSICIAN_COUNT = 56;
+const RESERVED_ENGINEER_COUNT = 8;
+
 test('Mixer', async ({page, bridge, simulator}) => {
   await page.goto('/mixer');
   await getButton(page, 'Mute Keys').click();
@@ -47,6 +50,37 @@ test('Mixer', async ({page, bridge, simulator}) => {
   await bridge.kill();
   await expect(page.getByText('Reconnecting')).toBeVisible();
   await captureState(page, 'mixer-reconnecting');
+});
+
+test('Mixer during a take', async ({page, bridge, simulator}) => {
+  simulator.setValue('automix_status', 1, 'input', 1);
+  simulator.setValue('automix_status', 8, 'input', 2);
+  simulator.setValue('input', 1, 'group', 12);
+  simulator.setValue('track', 1, 'track_status', 2);
+  simulator.setValue('track', 8, 'track_status', 2);
+  await bridge.owner.post('/console/resync');
+  await page.goto('/mixer');
+  await expect(page.getByRole('img', {name: /Automix/})).toHaveCount(2);
+  await expect(page.getByRole('img', {name: /armed track/})).toHaveCount(2);
+  await bridge.waitForSync();
+  simulator.panel.record();
+  await expect(getButton(page, 'Stop recording')).toBeVisible();
+  await captureState(page, 'mixer-recording');
+});
+
+test('A full bridge', async ({page, bridge}) => {
+  const connectClients = (length, role) =>
+    Promise.all(Array.from({length}, () => bridge.connectClient({role})));
+  await connectClients(MAX_MUSICIAN_COUNT, 'musician');
+  await page.goto('/monitor');
+  await expect(page.getByText('Too many devices')).toBeVisible();
+  await captureState(page, 'join-refused');
+
+  await page.goto('about:blank');
+  await connectClients(RESERVED_ENGINEER_COUNT, 'engineer');
+  await page.goto('/mixer');
+  await expect(page.getByText('Too many connections').first()).toBeVisible();
+  await captureState(page, 'join-bridge-full');
 });
 
 const OTHER_CONSOLES = [

@@ -1,5 +1,4 @@
 const {expect, test} = require('../fixtures');
-const {expectAccessible} = require('../support/accessibility');
 const {getButton} = require('../support/mixer');
 const {
   claimBus,
@@ -10,33 +9,28 @@ const {
 } = require('../support/routing');
 const {captureState} = require('./captureState');
 
-async function captureAccessibleState(page, name) {
-  await captureState(page, name);
-  await expectAccessible(page);
-}
-
 test('Routing diagram', async ({page, bridge, simulator}) => {
   await claimBus(bridge, 'Drummer', 5);
   simulator.panel.setValue('input', 8, 'fx4_insert_switch', 1);
   await page.goto('/routing');
   await expect(getNode(page, 'master')).toBeVisible();
-  await captureAccessibleState(page, 'routing');
+  await captureState(page, 'routing');
 
   await page.goto('/routing/trace/inputs.8');
   await expect(getNode(page, 'master')).toBeVisible();
-  await captureAccessibleState(page, 'routing-trace');
+  await captureState(page, 'routing-trace');
 });
 
 test('Routing sources and inserts', async ({page}) => {
   await page.goto('/routing/patch/tracks.5');
   await expect(getOffers(page).first()).toBeVisible();
-  await captureAccessibleState(page, 'routing-patch');
+  await captureState(page, 'routing-patch');
   await getButton(page, 'Sources').click();
-  await captureAccessibleState(page, 'routing-sources');
+  await captureState(page, 'routing-sources');
   await page.keyboard.press('Escape');
   await getButton(page, 'Inserts').click();
   await expect(getButton(page, 'Series').first()).toBeVisible();
-  await captureAccessibleState(page, 'routing-inserts');
+  await captureState(page, 'routing-inserts');
 });
 
 test('Routing of a claimed bus', async ({page, bridge, simulator}) => {
@@ -44,19 +38,19 @@ test('Routing of a claimed bus', async ({page, bridge, simulator}) => {
   await page.goto('/routing');
   await patchNodes(page, 'outputs.auxA', 'master');
   await expect(page.getByRole('alertdialog')).toBeVisible();
-  await captureAccessibleState(page, 'routing-claimed');
+  await captureState(page, 'routing-claimed');
   await getButton(page, 'Repatch').click();
-  await captureAccessibleState(page, 'routing-patched');
+  await captureState(page, 'routing-patched');
 
   simulator.unplug();
   await expect(getOffers(page)).toHaveCount(0);
-  await captureAccessibleState(page, 'routing-disconnected');
+  await captureState(page, 'routing-disconnected');
 });
 
 test('Routing profiles', async ({page, bridge, simulator}) => {
   await page.goto('/routing/profiles');
   await expect(getButton(page, 'Save this routing')).toBeEnabled();
-  await captureAccessibleState(page, 'routing-profiles-empty');
+  await captureState(page, 'routing-profiles-empty');
 
   await saveProfile(page, 'Tracking the band');
   const engineer = await bridge.connectClient({role: 'engineer'});
@@ -67,16 +61,31 @@ test('Routing profiles', async ({page, bridge, simulator}) => {
   await engineer.set('outputs.phones2.source', 'auxPairs.4');
   await claimBus(bridge, 'Singer', 7);
   await saveProfile(page, 'Vocal overdubs');
-  await captureAccessibleState(page, 'routing-profiles');
+  await captureState(page, 'routing-profiles');
 
   await getButton(page, 'Load Tracking the band').click();
   await expect(page.getByRole('list', {name: '6 changes'})).toBeVisible();
-  await captureAccessibleState(page, 'routing-load');
+  await captureState(page, 'routing-load');
 
   simulator.panel.setValue('master', 1, 'track_direct_out', 1);
   await page.goto('/routing');
   await expect(getNode(page, 'trackDirect')).toBeVisible();
-  await captureAccessibleState(page, 'routing-track-direct');
+  await captureState(page, 'routing-track-direct');
+});
+
+test.describe('while syncing', () => {
+  test.use({
+    bridgeOptions: {prepareSimulator: simulator => simulator.unplug()},
+  });
+
+  test('Routing', async ({page, simulator}) => {
+    await page.goto('/routing');
+    await expect(page.getByText('Waiting for the console')).toBeVisible();
+    await captureState(page, 'routing-no-console');
+    simulator.replug();
+    await expect(page.getByText('Reading the console’s patches')).toBeVisible();
+    await captureState(page, 'routing-syncing');
+  });
 });
 
 for (const model of ['vs-2400cd', 'vs-1680']) {
@@ -86,7 +95,7 @@ for (const model of ['vs-2400cd', 'vs-1680']) {
     test('Routing', async ({page}) => {
       await page.goto('/routing');
       await expect(page.getByText(/on the console|own panel/)).toBeVisible();
-      await captureAccessibleState(page, `routing-${model}`);
+      await captureState(page, `routing-${model}`);
     });
   });
 }
@@ -101,7 +110,7 @@ test('Routing in surround, with a digital input', async ({page, simulator}) => {
     timeout,
   });
   await expect(getNode(page, 'rbus2.3')).toHaveText('Coaxial', {timeout});
-  await captureAccessibleState(page, 'routing-surround');
+  await captureState(page, 'routing-surround');
 });
 
 test('Routing profile with a skipped patch', async ({page, simulator}) => {
@@ -115,9 +124,9 @@ test('Routing profile with a skipped patch', async ({page, simulator}) => {
   }
   await getButton(page, 'Load Tracking the band').click();
   await expect(page.getByRole('list', {name: '24 changes'})).toBeVisible();
-  await captureAccessibleState(page, 'routing-load-skipped');
+  await captureState(page, 'routing-load-skipped');
 
   await getButton(page, 'Load').click();
   await expect(page.getByRole('progressbar')).toBeVisible();
-  await captureState(page, 'routing-loading', [page.viewportSize()]);
+  await captureState(page, 'routing-loading');
 });
