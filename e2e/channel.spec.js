@@ -165,3 +165,37 @@ test('undo leaves a later panel move alone, and says so', async ({
   await expect(page.getByText('has been changed since')).toBeVisible();
   expect(simulator.getValue(...address)).toBe(33);
 });
+
+test.describe('Name all', () => {
+  test.beforeEach(async ({page}) => {
+    await page.goto('/channel/inputs.1');
+    await getButton(page, 'Name all').click();
+  });
+
+  test('Enter moves to the next channel, and one Undo reverts every name', async ({
+    page,
+    bridge,
+  }) => {
+    const client = await bridge.connectClient();
+    await page.keyboard.type('Kick\nSnare');
+    await getButton(page, 'Save').click();
+    await client.waitForValue('inputs.1.name', 'Kick');
+    await client.waitForValue('inputs.2.name', 'Snare');
+
+    await getButton(page, 'Undo').click();
+    await client.waitForValue('inputs.1.name', '');
+    await client.waitForValue('inputs.2.name', '');
+  });
+
+  test('a name that is too long is refused beside its field, and the others stay typed', async ({
+    page,
+  }) => {
+    await page.keyboard.type('Kick\nSnare drum bottom');
+    await getButton(page, 'Save').click();
+
+    await expect(
+      page.getByLabel('In 2', {exact: true}),
+    ).toHaveAccessibleDescription('Use at most 12 characters.');
+    await expect(page.getByLabel('In 1', {exact: true})).toHaveValue('Kick');
+  });
+});

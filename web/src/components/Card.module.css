@@ -1,4 +1,5 @@
 .card {
+  --tabs-background: var(--color-recess);
   min-width: 0;
   padding: 14px;
   border-radius: var(--radius);

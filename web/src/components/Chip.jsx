@@ -1,7 +1,7 @@
 import checkIcon from '@material-design-icons/svg/filled/check.svg?raw';
-import Icon from '../../components/Icon';
-import useChannel from '../../hooks/useChannel';
-import classNames from '../../utils/classNames';
+import Icon from './Icon';
+import useChannel from '../hooks/useChannel';
+import classNames from '../utils/classNames';
 import styles from './Chip.module.css';
 
 /** A toggle with a `title` and a `detail` line, which fills with `colour` while pressed. */

@@ -20,11 +20,18 @@ function selectProblem({isBridgeFull, isReconnecting, status}) {
 export default function ConnectionBanner() {
   const {t} = useTranslation();
   const problem = useSessionStore(selectProblem);
+  const isMusician = useSessionStore(state => state.role === 'musician');
   if (!problem) {
     return null;
   }
   return (
-    <div role="alert" className={classNames(styles.banner, styles[problem])}>
+    <div
+      role="alert"
+      className={classNames(
+        styles.banner,
+        styles[problem],
+        isMusician && styles.musician,
+      )}>
       <Icon
         svg={problem === 'consoleDisconnected' ? usbOffIcon : wifiOffIcon}
         size={22}

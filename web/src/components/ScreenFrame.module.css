@@ -37,7 +37,7 @@
 
 .status {
   display: flex;
-  flex: 1 0 190px;
+  flex: 1 0 198px;
   align-items: center;
   justify-content: flex-end;
   min-width: 0;

@@ -4,7 +4,7 @@
   max-width: 100%;
   overflow-x: auto;
   border-radius: var(--radius);
-  background: var(--color-surface);
+  background: var(--tabs-background, var(--color-surface));
   scrollbar-width: none;
 }
 

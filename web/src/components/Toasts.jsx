@@ -23,7 +23,8 @@ export default function Toasts() {
       <Notice
         icon={isError ? errorIcon : checkIcon}
         tone={isError ? 'error' : undefined}
-        actions={action && <Button onClick={runAction}>{action.label}</Button>}>
+        actions={action && <Button onClick={runAction}>{action.label}</Button>}
+        onDismiss={dismissToast}>
         {message}
       </Notice>
     </div>

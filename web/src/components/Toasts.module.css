@@ -1,8 +1,9 @@
+/* Below the mutes and the transport buttons. */
 .toasts {
   position: fixed;
   z-index: 40;
   right: 12px;
-  bottom: calc(72px + env(safe-area-inset-bottom));
+  bottom: max(4px, env(safe-area-inset-bottom));
   left: 12px;
   display: grid;
   grid-template-columns: minmax(0, max-content);

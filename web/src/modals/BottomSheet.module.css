@@ -20,6 +20,7 @@
 }
 
 .sheet {
+  --tabs-background: var(--color-recess);
   position: relative;
   display: flex;
   flex-direction: column;

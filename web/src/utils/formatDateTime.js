@@ -7,6 +7,6 @@ const FORMAT = new Intl.DateTimeFormat(undefined, {
 });
 
 /** Formats an ISO time in the browser's language and time zone. */
-export default function formatTime(isoTime) {
+export default function formatDateTime(isoTime) {
   return FORMAT.format(new Date(isoTime));
 }

@@ -31,7 +31,7 @@ export function createLinearScale(min, max, step = 1) {
 }
 
 /** Returns the scale whose steps are the ascending `values`. */
-export function createTableScale(values) {
+function createTableScale(values) {
   const maxPosition = values.length - 1;
   return {
     min: values[0],

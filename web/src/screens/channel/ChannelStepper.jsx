@@ -2,6 +2,7 @@ import previousIcon from '@material-design-icons/svg/filled/chevron_left.svg?raw
 import nextIcon from '@material-design-icons/svg/filled/chevron_right.svg?raw';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ChannelChip, ChipGrid} from '../../components/Chip';
 import IconButton from '../../components/IconButton';
 import useChannel from '../../hooks/useChannel';
 import useProfile from '../../hooks/useProfile';
@@ -9,7 +10,6 @@ import BottomSheet from '../../modals/BottomSheet';
 import classNames from '../../utils/classNames';
 import {findAdjacentIds, listSiblingIds} from './channelPages';
 import styles from './ChannelStepper.module.css';
-import {ChannelChip, ChipGrid} from './Chip';
 
 /** The channel's name in its colour, between steps to its neighbours. The name opens the whole section. */
 export default function ChannelStepper({channelId, onSelect}) {

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import Tabs from '../../components/Tabs';
 import TextField from '../../components/TextField';
+import useMediaQuery, {SHORT_SCREEN} from '../../hooks/useMediaQuery';
 import BottomSheet from '../../modals/BottomSheet';
 import request from '../../store/request';
 import styles from './EffectPicker.module.css';
@@ -20,6 +21,7 @@ function listActions(catalog, processorNumber) {
 /** Chooses a preset, an algorithm or a user patch, and says what loading it replaces. */
 export default function EffectPicker({processorNumber, catalog, onClose}) {
   const {t} = useTranslation('effects');
+  const isShort = useMediaQuery(SHORT_SCREEN);
   const [action, setAction] = useState('selectPreset');
   const [text, setText] = useState('');
   const [option, setOption] = useState(null);
@@ -58,6 +60,7 @@ export default function EffectPicker({processorNumber, catalog, onClose}) {
 
   return (
     <BottomSheet
+      isWide={isShort}
       title={t('picker.title', {number: processorNumber})}
       onClose={onClose}
       footer={

@@ -3,10 +3,6 @@
   gap: 12px;
 }
 
-.filters [role='tablist'] {
-  background: var(--color-recess);
-}
-
 .footer {
   display: grid;
   gap: 8px;
@@ -17,4 +13,20 @@
   color: var(--color-secondary-text);
   font-size: 0.8125rem;
   text-align: center;
+}
+
+/* Side by side, so that a landscape phone has room for the list. */
+@media (min-width: 600px) and (max-height: 559px) {
+  .filters,
+  .footer {
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+  }
+
+  .filters {
+    align-items: end;
+  }
+
+  .footer {
+    align-items: center;
+  }
 }

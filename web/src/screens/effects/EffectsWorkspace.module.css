@@ -23,3 +23,11 @@
     grid-auto-flow: column;
   }
 }
+
+@media (max-width: 599px) {
+  .rack {
+    grid-auto-flow: row;
+    grid-template-columns: repeat(4, minmax(0, 1fr));
+    gap: 4px;
+  }
+}

@@ -1,6 +1,7 @@
 /* A fixed height keeps the sheet still while a search narrows the list. */
 .list {
   height: 42vh;
+  min-height: 170px;
   overflow-y: auto;
 }
 

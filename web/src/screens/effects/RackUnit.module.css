@@ -46,3 +46,24 @@
   color: var(--color-secondary-text);
   font-size: 0.75rem;
 }
+
+@media (max-width: 599px) {
+  .unit {
+    grid-template-columns: minmax(0, 1fr);
+    row-gap: 4px;
+    min-height: 0;
+    padding: 4px 1px;
+    font-size: 0.6875rem;
+    text-align: center;
+  }
+
+  .badge {
+    grid-row: auto;
+    min-height: 26px;
+    margin: 0 3px;
+  }
+
+  .algorithm {
+    display: none;
+  }
+}

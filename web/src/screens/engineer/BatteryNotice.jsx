@@ -1,8 +1,6 @@
 import batteryIcon from '@material-design-icons/svg/filled/battery_alert.svg?raw';
-import closeIcon from '@material-design-icons/svg/filled/close.svg?raw';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import IconButton from '../../components/IconButton';
 import Notice from '../../components/Notice';
 import useSessionStore from '../../store/useSessionStore';
 import {findWarningLevel} from './lowBattery';
@@ -24,14 +22,7 @@ export default function BatteryNotice() {
     <Notice
       icon={batteryIcon}
       tone="warning"
-      actions={
-        <IconButton
-          variant="plain"
-          icon={closeIcon}
-          label={t('actions.dismiss')}
-          onClick={() => setDismissedLevel(warningLevel)}
-        />
-      }>
+      onDismiss={() => setDismissedLevel(warningLevel)}>
       {t('battery.low', {level: battery.level})}
     </Notice>
   );

@@ -6,11 +6,8 @@ import LoadingState from '../../components/LoadingState';
 import createLazyScreen from '../../utils/createLazyScreen';
 import {registerLocale} from '../../utils/i18n';
 import Mixer from '../mixer/Mixer';
-import UnknownValuesNotice from '../mixer/UnknownValuesNotice';
-import MonitorNotices from '../monitors/MonitorNotices';
-import ProjectActivity from '../projects/ProjectActivity';
-import BatteryNotice from './BatteryNotice';
 import Navigation from './Navigation';
+import Notices from './Notices';
 import styles from './Engineer.module.css';
 
 registerLocale('engineer', locale);
@@ -48,12 +45,7 @@ export default function Engineer() {
             </Switch>
           </Suspense>
         </ErrorBoundary>
-        <div className={styles.notices}>
-          <BatteryNotice />
-          <Route path="/mixer/*?" component={UnknownValuesNotice} />
-          <MonitorNotices />
-          <ProjectActivity />
-        </div>
+        <Notices />
       </div>
     </div>
   );

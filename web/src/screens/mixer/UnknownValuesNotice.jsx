@@ -1,7 +1,5 @@
-import closeIcon from '@material-design-icons/svg/filled/close.svg?raw';
 import helpIcon from '@material-design-icons/svg/filled/help.svg?raw';
 import {useState} from 'react';
-import IconButton from '../../components/IconButton';
 import Notice from '../../components/Notice';
 import useProfile from '../../hooks/useProfile';
 import {readStoredItem, writeStoredItem} from '../../utils/storage';
@@ -29,16 +27,7 @@ export default function UnknownValuesNotice() {
     return null;
   }
   return (
-    <Notice
-      icon={helpIcon}
-      actions={
-        <IconButton
-          variant="plain"
-          icon={closeIcon}
-          label={t('actions.dismiss')}
-          onClick={dismissNotice}
-        />
-      }>
+    <Notice icon={helpIcon} onDismiss={dismissNotice}>
       {t('unknownValues', {model: profile.name})}
     </Notice>
   );

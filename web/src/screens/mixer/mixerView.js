@@ -11,7 +11,7 @@ export function toMixerUrl({section, pageNumber, busNumber}) {
 }
 
 /** Lists the buses that the channels of `section` can send to. */
-export function listBusNumbers(profile, section) {
+function listBusNumbers(profile, section) {
   return listNumbers(MAX_BUS_COUNT).filter(number =>
     findParameter(profile, `${section}.1.sends.${number}`),
   );

@@ -1,8 +1,6 @@
-import closeIcon from '@material-design-icons/svg/filled/close.svg?raw';
 import headphonesIcon from '@material-design-icons/svg/filled/headphones.svg?raw';
 import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
-import IconButton from '../../components/IconButton';
 import Notice from '../../components/Notice';
 import useValue from '../../hooks/useValue';
 import request from '../../store/request';
@@ -38,20 +36,13 @@ function RestoreNotice({names}) {
       icon={headphonesIcon}
       tone="warning"
       actions={
-        <>
-          <Button
-            variant="primary"
-            onClick={() => request('monitor', {action: 'restoreAll'})}>
-            {t('overwritten.restore')}
-          </Button>
-          <IconButton
-            variant="plain"
-            icon={closeIcon}
-            label={t('actions.dismiss')}
-            onClick={() => request('monitor', {action: 'dismissRestore'})}
-          />
-        </>
-      }>
+        <Button
+          variant="primary"
+          onClick={() => request('monitor', {action: 'restoreAll'})}>
+          {t('overwritten.restore')}
+        </Button>
+      }
+      onDismiss={() => request('monitor', {action: 'dismissRestore'})}>
       {t('overwritten.message', {names: names.join(', ')})}
     </Notice>
   );

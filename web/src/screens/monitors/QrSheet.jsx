@@ -39,7 +39,11 @@ export default function QrSheet({bus, onClose}) {
           <path d={buildModulePath(data)} />
         </svg>
         <div>
-          <p className={styles.address}>{host + path}</p>
+          <p className={styles.address}>
+            {host}
+            <wbr />
+            {path}
+          </p>
           <p>{t('qr.message')}</p>
           <p className={styles.advice}>
             {t(LOOPBACK_HOST.test(hostname) ? 'qr.loopback' : 'qr.advice')}

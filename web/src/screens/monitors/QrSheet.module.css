@@ -18,7 +18,7 @@
   color: var(--color-accent);
   font-weight: 700;
   user-select: text;
-  word-break: break-all;
+  word-break: break-word;
 }
 
 .advice {

@@ -1,4 +1,5 @@
 import warningIcon from '@material-design-icons/svg/filled/warning.svg?raw';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
@@ -9,6 +10,7 @@ import './registerShellLocale';
 /** Warns that solo and mute also reach the headphones, and offers to stop that. `isStanding` words it for when nothing is soloed. */
 export default function SoloNotice({isStanding}) {
   const {t} = useTranslation('monitorsShell');
+  const [isDismissed, setIsDismissed] = useState(false);
 
   async function limitSoloToMainMix() {
     const isConfirmed = await askConfirmation({
@@ -21,8 +23,12 @@ export default function SoloNotice({isStanding}) {
     }
   }
 
+  if (isDismissed) {
+    return null;
+  }
   return (
     <Notice
+      onDismiss={isStanding ? undefined : () => setIsDismissed(true)}
       icon={warningIcon}
       tone="warning"
       actions={<Button onClick={limitSoloToMainMix}>{t('solo.fix')}</Button>}>

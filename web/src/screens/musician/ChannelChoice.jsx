@@ -1,8 +1,7 @@
-import checkIcon from '@material-design-icons/svg/filled/check.svg?raw';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
-import Icon from '../../components/Icon';
+import Chip, {ChipGrid} from '../../components/Chip';
 import Tabs from '../../components/Tabs';
 import useChannel from '../../hooks/useChannel';
 import useProfile from '../../hooks/useProfile';
@@ -18,27 +17,22 @@ function findRecordTrackId(channelId) {
   return trackId?.startsWith('tracks.') ? trackId : undefined;
 }
 
-function ChannelChip({channelId, isSelected, onClick}) {
+function MeChip({channelId, isSelected, onClick}) {
   const {t} = useTranslation('musician');
   const {name, label, colour} = useChannel(channelId);
   const trackId = isSelected && findRecordTrackId(channelId);
   return (
-    <button
-      type="button"
-      aria-pressed={isSelected}
-      className={styles.chip}
-      style={{'--channel-colour': colour}}
-      onClick={onClick}>
-      <strong className="truncate">{name}</strong>
-      <span className={styles.label}>
-        {trackId
+    <Chip
+      title={name}
+      detail={
+        trackId
           ? t('select.withTrack', {track: describeChannel(trackId).label})
-          : label}
-      </span>
-      {isSelected && (
-        <Icon svg={checkIcon} size={16} className={styles.check} />
-      )}
-    </button>
+          : label
+      }
+      colour={colour}
+      isPressed={isSelected}
+      onClick={onClick}
+    />
   );
 }
 
@@ -74,16 +68,16 @@ export default function ChannelChoice({selectedIds, onChange}) {
         selectedId={section}
         onSelect={setSection}
       />
-      <div className={styles.chips}>
+      <ChipGrid>
         {shownIds.map(channelId => (
-          <ChannelChip
+          <MeChip
             key={channelId}
             channelId={channelId}
             isSelected={selectedIds.includes(channelId)}
             onClick={() => toggleChannel(channelId)}
           />
         ))}
-      </div>
+      </ChipGrid>
       {shownIds.length < channelIds.length && (
         <Button variant="plain" onClick={() => setShowsAll(true)}>
           {t('select.showAll')}

@@ -54,4 +54,12 @@
   .faders {
     grid-area: 1 / 1 / 3;
   }
+
+  /* The column beside the faders is empty between the header and the saved mixes. */
+  .notice {
+    top: 64px;
+    right: auto;
+    left: calc(100% + 20px);
+    width: 22.5rem;
+  }
 }

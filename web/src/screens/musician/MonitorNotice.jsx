@@ -1,11 +1,9 @@
-import closeIcon from '@material-design-icons/svg/filled/close.svg?raw';
 import mutedIcon from '@material-design-icons/svg/filled/headset_off.svg?raw';
 import infoIcon from '@material-design-icons/svg/filled/info.svg?raw';
 import lockIcon from '@material-design-icons/svg/filled/lock.svg?raw';
 import rampIcon from '@material-design-icons/svg/filled/trending_up.svg?raw';
 import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
-import IconButton from '../../components/IconButton';
 import Notice from '../../components/Notice';
 import useValue from '../../hooks/useValue';
 import useSessionStore from '../../store/useSessionStore';
@@ -17,21 +15,14 @@ function RestoreNotice({canAdjust}) {
     <Notice
       tone="warning"
       actions={
-        <>
-          <Button
-            variant="primary"
-            disabled={!canAdjust}
-            onClick={() => requestMonitor('restore')}>
-            {t('notices.restore')}
-          </Button>
-          <IconButton
-            variant="plain"
-            icon={closeIcon}
-            label={t('actions.dismiss')}
-            onClick={() => requestMonitor('dismissRestore')}
-          />
-        </>
-      }>
+        <Button
+          variant="primary"
+          disabled={!canAdjust}
+          onClick={() => requestMonitor('restore')}>
+          {t('notices.restore')}
+        </Button>
+      }
+      onDismiss={() => requestMonitor('dismissRestore')}>
       {t('notices.overwritten')}
     </Notice>
   );

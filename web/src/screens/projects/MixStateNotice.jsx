@@ -1,10 +1,8 @@
-import closeIcon from '@material-design-icons/svg/filled/close.svg?raw';
 import projectIcon from '@material-design-icons/svg/filled/folder.svg?raw';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useLocation} from 'wouter';
 import Button from '../../components/Button';
-import IconButton from '../../components/IconButton';
 import Notice from '../../components/Notice';
 import useValue from '../../hooks/useValue';
 
@@ -23,16 +21,9 @@ export default function MixStateNotice({projectName, mixState}) {
       icon={projectIcon}
       tone="warning"
       actions={
-        <>
-          <Button onClick={() => navigate('/projects')}>{t('review')}</Button>
-          <IconButton
-            variant="plain"
-            icon={closeIcon}
-            label={t('actions.dismiss')}
-            onClick={() => setIsDismissed(true)}
-          />
-        </>
-      }>
+        <Button onClick={() => navigate('/projects')}>{t('review')}</Button>
+      }
+      onDismiss={() => setIsDismissed(true)}>
       {t(`mixStates.${mixState}`, {name: projectName})}
     </Notice>
   );

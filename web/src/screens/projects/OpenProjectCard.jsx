@@ -7,7 +7,7 @@ import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import useValues from '../../hooks/useValues';
 import classNames from '../../utils/classNames';
-import formatTime from './formatTime';
+import formatDateTime from '../../utils/formatDateTime';
 import NewProjectSheet from './NewProjectSheet';
 import ProjectDecision from './ProjectDecision';
 import styles from './OpenProjectCard.module.css';
@@ -45,7 +45,7 @@ export default function OpenProjectCard() {
               <h2 className={styles.name}>{name}</h2>
               <p className={shared.hint}>
                 {songName && `${t('open.song', {name: songName})} · `}
-                {t('open.saved', {time: formatTime(updatedAt)})}
+                {t('open.saved', {time: formatDateTime(updatedAt)})}
               </p>
             </div>
             <p className={classNames(styles.state, styles[saveState])}>

@@ -1,4 +1,5 @@
 import errorIcon from '@material-design-icons/svg/filled/error.svg?raw';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import locale from '../../assets/locales/projectActivity.json';
 import Notice from '../../components/Notice';
@@ -9,9 +10,23 @@ import RecallNotice from './RecallNotice';
 
 registerLocale('projectActivity', locale);
 
+function SaveFailedNotice({projectName}) {
+  const {t} = useTranslation('projectActivity');
+  const [isDismissed, setIsDismissed] = useState(false);
+  return (
+    !isDismissed && (
+      <Notice
+        icon={errorIcon}
+        tone="error"
+        onDismiss={() => setIsDismissed(true)}>
+        {t('saveFailed', {name: projectName})}
+      </Notice>
+    )
+  );
+}
+
 /** What every engineer's screen shows of a recall, and of a project that is not being saved. */
 export default function ProjectActivity() {
-  const {t} = useTranslation('projectActivity');
   const [id, name, mixState, hasSaveFailed] = useValues([
     'project.id',
     'project.name',
@@ -24,11 +39,7 @@ export default function ProjectActivity() {
       {Object.keys(locale.mixStates).includes(mixState) && (
         <MixStateNotice key={id} projectName={name} mixState={mixState} />
       )}
-      {hasSaveFailed && (
-        <Notice icon={errorIcon} tone="error">
-          {t('saveFailed', {name})}
-        </Notice>
-      )}
+      {hasSaveFailed && <SaveFailedNotice projectName={name} />}
     </>
   );
 }

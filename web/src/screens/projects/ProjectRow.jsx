@@ -7,7 +7,7 @@ import ListRow from '../../components/ListRow';
 import NamePromptSheet from '../../modals/NamePromptSheet';
 import request from '../../store/request';
 import {askConfirmation, showToast} from '../../store/useNoticeStore';
-import formatTime from './formatTime';
+import formatDateTime from '../../utils/formatDateTime';
 
 /** One project: a tap opens it, and its menu renames, duplicates or deletes it. */
 export default function ProjectRow({project, isOpen, hasOthers}) {
@@ -45,7 +45,10 @@ export default function ProjectRow({project, isOpen, hasOthers}) {
     <>
       <ListRow
         title={name}
-        subtitle={[isOpen ? t('list.isOpen') : formatTime(updatedAt), songName]
+        subtitle={[
+          isOpen ? t('list.isOpen') : formatDateTime(updatedAt),
+          songName,
+        ]
           .filter(Boolean)
           .join(' · ')}
         isSelected={isOpen}

@@ -1,9 +1,7 @@
-import closeIcon from '@material-design-icons/svg/filled/close.svg?raw';
 import sceneIcon from '@material-design-icons/svg/filled/tune.svg?raw';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
-import IconButton from '../../components/IconButton';
 import Notice from '../../components/Notice';
 import ProgressBar from '../../components/ProgressBar';
 import useValue from '../../hooks/useValue';
@@ -34,33 +32,24 @@ export default function RecallNotice() {
     return null;
   }
   const text = t([`recall.${state}.${kind}`, `recall.${state}`], {name});
-  const runningActions = (
+  const cancelButton = (
     <Button onClick={() => request('scene', {action: 'cancelRecall'})}>
       {t('actions.cancel')}
     </Button>
   );
-  const resultActions = (
-    <>
-      {canUndo && (
-        <Button
-          aria-label={t('recall.undoNamed', {name})}
-          onClick={() => request('scene', {action: 'undoRecall'})}>
-          {t('recall.undo')}
-        </Button>
-      )}
-      <IconButton
-        variant="plain"
-        icon={closeIcon}
-        label={t('actions.dismiss')}
-        onClick={() => setDismissedId(id)}
-      />
-    </>
+  const undoButton = canUndo && (
+    <Button
+      aria-label={t('recall.undoNamed', {name})}
+      onClick={() => request('scene', {action: 'undoRecall'})}>
+      {t('recall.undo')}
+    </Button>
   );
   return (
     <Notice
       icon={sceneIcon}
       tone={hasFailed ? 'warning' : undefined}
-      actions={isRunning ? runningActions : resultActions}>
+      actions={isRunning ? cancelButton : undoButton}
+      onDismiss={isRunning ? undefined : () => setDismissedId(id)}>
       <p>{text}</p>
       {failedEffectCount > 0 && (
         <p>{t('recall.failedEffects', {count: failedEffectCount})}</p>

@@ -1,14 +1,10 @@
-import safeIcon from '@material-design-icons/svg/filled/lock.svg?raw';
 import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
+import {ChannelChip, ChipGrid} from '../../components/Chip';
 import useProfile from '../../hooks/useProfile';
 import BottomSheet from '../../modals/BottomSheet';
 import request from '../../store/request';
-import {
-  CONSOLE_SECTIONS,
-  describeChannel,
-  listChannelIds,
-} from '../../utils/channels';
+import {CONSOLE_SECTIONS, listChannelIds} from '../../utils/channels';
 import shared from './Projects.module.css';
 import styles from './SafeChannelsSheet.module.css';
 
@@ -31,16 +27,12 @@ export default function SafeChannelsSheet({channelIds, onClose}) {
     const isSafe = channelIds.includes(channelId);
     const others = channelIds.filter(id => id !== channelId);
     return (
-      <Button
+      <ChannelChip
         key={channelId}
-        variant={isSafe ? 'primary' : undefined}
-        icon={isSafe ? safeIcon : undefined}
+        channelId={channelId}
         isPressed={isSafe}
-        onClick={() =>
-          saveChannelIds(isSafe ? others : [...others, channelId])
-        }>
-        {describeChannel(channelId).name}
-      </Button>
+        onClick={() => saveChannelIds(isSafe ? others : [...others, channelId])}
+      />
     );
   }
 
@@ -66,7 +58,7 @@ export default function SafeChannelsSheet({channelIds, onClose}) {
       {groups.map(({title, ids}) => (
         <section key={title} aria-label={title} className={styles.group}>
           <h3 className="caption">{title}</h3>
-          <div className={styles.grid}>{ids.map(renderChannel)}</div>
+          <ChipGrid>{ids.map(renderChannel)}</ChipGrid>
         </section>
       ))}
     </BottomSheet>

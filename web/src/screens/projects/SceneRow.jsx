@@ -15,7 +15,7 @@ import useProfile from '../../hooks/useProfile';
 import NamePromptSheet from '../../modals/NamePromptSheet';
 import request from '../../store/request';
 import {askConfirmation} from '../../store/useNoticeStore';
-import formatTime from './formatTime';
+import formatDateTime from '../../utils/formatDateTime';
 import RecallSheet from './RecallSheet';
 import styles from './Scenes.module.css';
 
@@ -63,7 +63,7 @@ export default function SceneRow({scene, index, isLast}) {
     buildMoveItem('moveDown', downIcon, index + 1, isLast),
     buildMoveItem('moveToTop', topIcon, 0, index === 0),
   ];
-  const details = [formatTime(createdAt)];
+  const details = [formatDateTime(createdAt)];
   if (!modelId) {
     details.push(t('scenes.noValues'));
   } else if (profile && modelId !== profile.id) {

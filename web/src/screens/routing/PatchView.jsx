@@ -1,8 +1,10 @@
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import useShortcut from '../../hooks/useShortcut';
 import {getValue} from '../../store/pathStore';
 import request from '../../store/request';
-import {showToast} from '../../store/useNoticeStore';
+import {dismissToast, showToast} from '../../store/useNoticeStore';
+import {parseChannelId} from '../../utils/channels';
 import describeNode from './describeNode';
 import Diagram from './Diagram';
 import {listSourceNodeIds} from './edges';
@@ -21,6 +23,16 @@ function mapOffers(sources) {
   );
 }
 
+/** Lists the nodes that a write to `path` repatches: a jack feeds both inputs of a pair. */
+function listPatchedNodeIds(nodeId, path) {
+  const {section, number} = parseChannelId(nodeId);
+  if (section !== 'inputs' || path !== `${nodeId}.source`) {
+    return [nodeId];
+  }
+  const evenNumber = number + (number % 2);
+  return [`inputs.${evenNumber - 1}`, `inputs.${evenNumber}`];
+}
+
 /** The diagram and the details of the selected node. With `isTracing`, a tap only selects. */
 export default function PatchView({graph, selectedId, isTracing, onSelect}) {
   const {t} = useTranslation('routing');
@@ -29,12 +41,16 @@ export default function PatchView({graph, selectedId, isTracing, onSelect}) {
   const offers = mapOffers(canPatch ? sources : []);
 
   useShortcut(event => event.key === 'Escape' && onSelect());
+  // On another screen, the toast's Undo would revert a later change.
+  useEffect(() => dismissToast, []);
 
   async function patchSource({sourceId, path, value}) {
     if (await writePatch(path, value)) {
       const message = t('diagram.patched', {
         name: describeNode(sourceId).name,
-        destination: graph.nodes[selectedId].name,
+        destination: listPatchedNodeIds(selectedId, path)
+          .map(id => graph.nodes[id].name)
+          .join(t('diagram.and')),
       });
       const onClick = () => request('history', {action: 'undo'});
       showToast(message, {action: {label: t('diagram.undo'), onClick}});

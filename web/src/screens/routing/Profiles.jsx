@@ -12,17 +12,10 @@ import useValue from '../../hooks/useValue';
 import NamePromptSheet from '../../modals/NamePromptSheet';
 import request from '../../store/request';
 import {askConfirmation} from '../../store/useNoticeStore';
+import formatDateTime from '../../utils/formatDateTime';
 import LoadSheet from './LoadSheet';
 import styles from './Profiles.module.css';
 import {useIsSynced} from './useRoutingQuery';
-
-const DATE_FORMAT = {
-  year: 'numeric',
-  month: 'short',
-  day: 'numeric',
-  hour: 'numeric',
-  minute: '2-digit',
-};
 
 /** The open project's routing profiles: save, load, rename and delete. */
 export default function Profiles({graph}) {
@@ -52,7 +45,7 @@ export default function Profiles({graph}) {
 
   function renderProfile(summary) {
     const isForThisModel = summary.modelId === modelId;
-    const date = new Date(summary.createdAt).toLocaleString([], DATE_FORMAT);
+    const date = formatDateTime(summary.createdAt);
     const openLoadSheet = () => setSheet({action: 'load', summary});
     const renameItem = {
       label: t('actions.rename'),

@@ -34,7 +34,6 @@ export default function DynamicsTab({channelId}) {
       <GraphCard
         channelId={channelId}
         part="dyn"
-        className={styles.graphCard}
         actions={
           <PathSwitch
             path={`${channelId}.dyn.on`}

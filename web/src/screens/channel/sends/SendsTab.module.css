@@ -8,11 +8,13 @@
 .sends .card {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
-  align-content: space-between;
   padding: 6px 16px;
 }
 
 .send {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  align-content: center;
   margin-bottom: 10px;
   border-bottom: 1px solid var(--line);
 }

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import Card from '../../../components/Card';
+import Chip, {ChannelChip, ChipGrid} from '../../../components/Chip';
 import useValue from '../../../hooks/useValue';
 import {DCA_COUNT, MUTE_GROUP_COUNT} from '../../../utils/channels';
 import {listNumbers} from '../../../utils/numbers';
 import useMuteGroup from '../../mixer/useMuteGroup';
-import Chip, {ChannelChip, ChipGrid} from '../Chip';
 import Hint from '../Hint';
 import styles from './SettingsTab.module.css';
 import useMembership from './useMembership';

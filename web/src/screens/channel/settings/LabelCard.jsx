@@ -2,15 +2,19 @@ import checkIcon from '@material-design-icons/svg/filled/check.svg?raw';
 import editIcon from '@material-design-icons/svg/filled/edit.svg?raw';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
 import useChannel from '../../../hooks/useChannel';
 import useControl from '../../../hooks/useControl';
+import useProfile from '../../../hooks/useProfile';
 import NamePromptSheet from '../../../modals/NamePromptSheet';
 import {toSetRequest} from '../../../store/gesture';
 import request from '../../../store/request';
 import {MAX_CHANNEL_NAME_LENGTH} from '../../../utils/channels';
 import {channelColors} from '../../../utils/theme';
+import {listSiblingIds} from '../channelPages';
+import SectionNamesSheet from './SectionNamesSheet';
 import styles from './SettingsTab.module.css';
 
 /** A channel's name and colour. */
@@ -19,9 +23,23 @@ export default function LabelCard({channelId}) {
   const {name, colour, isNamed} = useChannel(channelId);
   const colourControl = useControl(`${channelId}.colour`);
   const [isRenaming, setIsRenaming] = useState(false);
+  const [isNamingAll, setIsNamingAll] = useState(false);
+  const siblingIds = listSiblingIds(useProfile(), channelId);
+  const nameAllButton = siblingIds.length > 1 && (
+    <Button
+      variant="plain"
+      disabled={colourControl.isDisabled}
+      className={styles.nameAll}
+      onClick={() => setIsNamingAll(true)}>
+      {t('label.nameAll')}
+    </Button>
+  );
 
   return (
-    <Card title={t('label.title')} className={styles.wide}>
+    <Card
+      title={t('label.title')}
+      action={nameAllButton}
+      className={styles.wide}>
       <button
         type="button"
         aria-label={t('label.rename', {name})}
@@ -62,6 +80,13 @@ export default function LabelCard({channelId}) {
             })
           }
           onClose={() => setIsRenaming(false)}
+        />
+      )}
+      {isNamingAll && (
+        <SectionNamesSheet
+          channelIds={siblingIds}
+          initialId={channelId}
+          onClose={() => setIsNamingAll(false)}
         />
       )}
     </Card>

@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import Card from '../../../components/Card';
+import {ChannelChip, ChipGrid} from '../../../components/Chip';
 import useChannel from '../../../hooks/useChannel';
 import useControl from '../../../hooks/useControl';
 import useProfile from '../../../hooks/useProfile';
 import useValues from '../../../hooks/useValues';
 import {describeChannel} from '../../../utils/channels';
 import {findAdjacentIds} from '../channelPages';
-import {ChannelChip, ChipGrid} from '../Chip';
 import Hint from '../Hint';
 
 function PartnerChip({partnerId, link, isDisabled}) {

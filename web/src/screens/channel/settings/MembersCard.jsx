@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import Card from '../../../components/Card';
+import {ChannelChip, ChipGrid} from '../../../components/Chip';
 import useProfile from '../../../hooks/useProfile';
 import {
   CONSOLE_SECTIONS,
@@ -7,7 +8,6 @@ import {
   parseChannelId,
 } from '../../../utils/channels';
 import useMemberNames from '../../mixer/useMemberNames';
-import {ChannelChip, ChipGrid} from '../Chip';
 import styles from './SettingsTab.module.css';
 import useMembership from './useMembership';
 

@@ -45,6 +45,13 @@
   font-weight: 700;
 }
 
+.cards .nameAll {
+  flex: none;
+  margin-right: -8px;
+  padding: 0 8px;
+  color: var(--color-accent);
+}
+
 .swatches {
   display: grid;
   grid-template-columns: repeat(8, minmax(0, 1fr));

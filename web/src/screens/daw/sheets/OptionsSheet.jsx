@@ -5,7 +5,7 @@ import useControl from '../../../hooks/useControl';
 import useMediaQuery from '../../../hooks/useMediaQuery';
 import useProfile from '../../../hooks/useProfile';
 import BottomSheet from '../../../modals/BottomSheet';
-import {formatLevel} from '../../../utils/format';
+import {formatDb} from '../../../utils/format';
 import {createLevelScale} from '../../../utils/scales';
 import {getPreRollSeconds, setPreRollSeconds} from '../actions';
 import {SHORTCUTS} from '../useDawShortcuts';
@@ -50,7 +50,7 @@ function MetronomeLevel() {
       label={t('options.metronomeLevel')}
       control={control}
       scale={scale}
-      format={formatLevel}
+      format={formatDb}
     />
   );
 }

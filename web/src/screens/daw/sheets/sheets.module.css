@@ -24,15 +24,13 @@
   gap: 4px;
 }
 
-.tabs[role='tablist'] {
+.tabs {
   margin-top: 4px;
-  background: var(--color-recess);
 }
 
 .banks[role='tablist'] {
   display: grid;
   grid-template-columns: repeat(5, 1fr);
-  background: var(--color-recess);
 }
 
 .armedTrack {
