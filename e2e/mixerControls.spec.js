@@ -1,5 +1,5 @@
 const {createTouchScreen, getPoint} = require('../dev/harness/touchScreen');
-const {expect, test} = require('./fixtures');
+const {expect, test, VIEWPORTS} = require('./fixtures');
 const {expectAccessible} = require('./support/accessibility');
 const {
   dragSlider,
@@ -199,4 +199,20 @@ test.describe('keypad', () => {
     await page.keyboard.press('Escape');
     await expectNoWrites(page, simulator);
   });
+});
+
+test('a tap on a notice does not press the control under it', async ({
+  page,
+  bridge,
+}) => {
+  await page.setViewportSize(VIEWPORTS.phonePortrait);
+  await page.goto('/mixer');
+  const tabPoint = await getPoint(page.getByRole('tab', {name: 'Tracks'}));
+  await bridge.owner.put('/battery', {level: 14, isCharging: false});
+  await expect(page.getByText('battery is at 14%')).toBeVisible();
+
+  await page.mouse.click(tabPoint.x, tabPoint.y);
+  await getButton(page, 'Dismiss').click();
+
+  await expect(page.getByRole('tab', {selected: true})).toHaveText('Inputs');
 });

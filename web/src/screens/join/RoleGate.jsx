@@ -1,4 +1,5 @@
 import {useLayoutEffect} from 'react';
+import {useTranslation} from 'react-i18next';
 import LoadingState from '../../components/LoadingState';
 import useSessionStore from '../../store/useSessionStore';
 import createLazyScreen from '../../utils/createLazyScreen';
@@ -13,6 +14,8 @@ const PinEntry = createLazyScreen(() => import('./PinEntry'));
  * asked for in place, so the address keeps its screen.
  */
 export default function RoleGate({role}) {
+  const {t} = useTranslation();
+  const isBridgeFull = useSessionStore(state => state.isBridgeFull);
   const isJoined = useSessionStore(
     state => state.role === role && state.hasSnapshot,
   );
@@ -29,5 +32,11 @@ export default function RoleGate({role}) {
     );
   }
   const Screens = ROLE_SCREENS[role];
-  return isJoined ? <Screens /> : <LoadingState />;
+  return isJoined ? (
+    <Screens />
+  ) : (
+    <LoadingState
+      label={isBridgeFull ? t('connection.bridgeFullWait') : undefined}
+    />
+  );
 }

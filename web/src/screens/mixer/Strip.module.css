@@ -63,8 +63,9 @@
     padding: 0;
   }
 
-  .head {
-    grid-area: pan / pan / solo / solo;
+  /* The master bar has the mute groups. */
+  .strip .head {
+    display: none;
   }
 
   /* The transparent border insets a button and keeps its full touch target. */
