@@ -1,4 +1,6 @@
+import {useLayoutEffect, useRef} from 'react';
 import useRangeInput from '../hooks/useRangeInput';
+import {getValue, subscribeToPath} from '../store/pathStore';
 import classNames from '../utils/classNames';
 import {formatDb, UNKNOWN_TEXT} from '../utils/format';
 import styles from './Fader.module.css';
@@ -6,7 +8,8 @@ import FaderScale from './FaderScale';
 
 /**
  * A vertical fader for a `useLevelControl`, as tall as its parent makes it.
- * `children`, such as a `Meter`, stand beside its travel.
+ * `children`, such as a `Meter`, stand beside its travel. The cap and
+ * `aria-valuenow` follow the value without a render, so the control may be a sampled one.
  */
 export default function Fader({
   label,
@@ -16,13 +19,28 @@ export default function Fader({
   className,
   children,
 }) {
-  const {inputProps, travelRef, fraction, isDragging} = useRangeInput({
+  const {path, scale} = control;
+  const inputRef = useRef(null);
+  const carriageRef = useRef(null);
+  const {inputProps, travelRef, isDragging} = useRangeInput({
     control,
-    scale: control.scale,
+    scale,
     axis: 'y',
     label,
     format: formatDb,
   });
+
+  useLayoutEffect(() => {
+    const [input, {style}] = [inputRef.current, carriageRef.current];
+    function showValue() {
+      const value = getValue(path) ?? scale.min;
+      const percent = (100 * scale.toPosition(value)) / scale.maxPosition;
+      style.transform = `translateY(${100 - percent}%)`;
+      input.setAttribute('aria-valuenow', value);
+    }
+    showValue();
+    return subscribeToPath(path, showValue);
+  }, [path, scale]);
 
   return (
     <div
@@ -30,21 +48,17 @@ export default function Fader({
       style={{'--fader-colour': colour, '--cap-colour': capColour}}>
       <div
         {...inputProps}
+        ref={inputRef}
         className={classNames(
           styles.input,
           isDragging && styles.dragging,
           control.value === undefined && styles.unknown,
         )}>
         <div ref={travelRef} className={styles.travel}>
-          <FaderScale scale={control.scale} />
+          <FaderScale scale={scale} />
           <div className={styles.slot} />
-          <div
-            className={styles.fill}
-            style={{transform: `scaleY(${fraction})`}}
-          />
-          <div
-            className={styles.carriage}
-            style={{transform: `translateY(${(1 - fraction) * 100}%)`}}>
+          <div className={styles.fill} />
+          <div ref={carriageRef} className={styles.carriage}>
             <div className={styles.cap}>
               {control.isUnknown && UNKNOWN_TEXT}
             </div>

@@ -51,7 +51,6 @@
 }
 
 .slot {
-  top: -4px;
   bottom: -4px;
   left: calc(50% - 3px);
   width: 6px;
@@ -63,8 +62,6 @@
   left: calc(50% - 2px);
   width: 4px;
   background: var(--fader-colour);
-  transform-origin: bottom;
-  will-change: transform;
 }
 
 .carriage {
@@ -72,7 +69,19 @@
   will-change: transform;
 }
 
+/* The slot above the cap travels with it and hides the fill, so a move is one transform. */
+.carriage::before {
+  position: absolute;
+  bottom: 100%;
+  left: calc(50% - 3px);
+  width: 6px;
+  height: calc(100% + var(--cap-height));
+  background: var(--color-recess);
+  content: '';
+}
+
 .cap {
+  position: relative;
   height: var(--cap-height);
   margin-top: calc(var(--cap-height) / -2);
   border-radius: 8px;

@@ -1,5 +1,6 @@
 import {useEffect, useRef} from 'react';
 import {beginGesture, setValues} from '../store/gesture';
+import {getValue} from '../store/pathStore';
 import useCanWrite from './useCanWrite';
 import useProfile, {findParameter} from './useProfile';
 import useValue from './useValue';
@@ -34,6 +35,7 @@ export default function useControl(
     !hasValue && !isAbsent && Boolean(profile.capabilities.readBack);
 
   return {
+    path,
     value,
     parameter,
     isAbsent,
@@ -41,6 +43,8 @@ export default function useControl(
     isUnknown: !hasValue && !isAbsent && !isLoading,
     isDisabled:
       !canWrite || isAbsent || isLoading || Boolean(parameter?.isReadOnly),
+    /** The value at this moment; a sampled `value` may lag behind it. */
+    getLatestValue: () => getValue(path),
     begin() {
       gestureRef.current?.end();
       gestureRef.current = beginGesture(toRequest);

@@ -49,16 +49,19 @@ export default function useRangeInput({
   const [isDragging, setIsDragging] = useState(false);
   const value = control.value ?? resetValue ?? scale.min;
 
+  const getLatestValue = () => control.getLatestValue?.() ?? value;
+
   const dragHandlers = useDrag({
     axis,
     isDisabled: control.isDisabled,
     onStart() {
       const {width, height} = travelRef.current.getBoundingClientRect();
-      const position = scale.toPosition(value);
+      const startValue = getLatestValue();
+      const position = scale.toPosition(startValue);
       const stepsPerPixel =
         scale.maxPosition /
         Math.max(axis === 'x' ? width : height, MIN_TRAVEL_PX);
-      dragRef.current = {position, stepsPerPixel, value};
+      dragRef.current = {position, stepsPerPixel, value: startValue};
       setIsDragging(true);
       control.begin();
     },
@@ -93,7 +96,9 @@ export default function useRangeInput({
       isKeyHeldRef.current = true;
       control.begin();
     }
-    control.set(stepValue(scale, value, stepCount, isFineInput(event)));
+    control.set(
+      stepValue(scale, getLatestValue(), stepCount, isFineInput(event)),
+    );
   }
 
   function releaseKey() {
