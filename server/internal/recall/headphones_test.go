@@ -1,6 +1,8 @@
 package recall_test
 
 import (
+	"math/rand/v2"
+	"regexp"
 	"slices"
 	"testing"
 	"time"
@@ -120,4 +122,35 @@ func TestRecallDoesNotEndMuteAll(t *testing.T) {
 
 		assert.Equal(t, true, f.Engineer.Get("monitors.isMuted"))
 	})
+}
+
+// randomizeHeadphones sets every parameter of buses 5 and 6 on the console, and waits until the bridge has read them.
+func randomizeHeadphones(f *fixture, random *rand.Rand) {
+	busPattern := regexp.MustCompile(`\.(sends|sendOn)\.[56]$|^aux\.[56]\.(fader|preFader)$|^auxPairs\.3\.linked$`)
+	f.Console.Unplug()
+	for _, parameter := range f.Console.Profile.Parameters {
+		if busPattern.MatchString(parameter.Path) {
+			f.Console.SetRaw(parameter.Path, parameter.MinRaw+random.IntN(parameter.MaxRaw-parameter.MinRaw+1))
+		}
+	}
+	f.Replug()
+}
+
+func TestRecallOfIncludedHeadphonesRestoresEveryByte(t *testing.T) {
+	for seed := range uint64(4) {
+		projecttest.Run(t, func(t *testing.T, f *fixture) {
+			random := rand.New(rand.NewPCG(seed, 0))
+			randomizeHeadphones(f, random)
+			id, expected := f.StoreScene("Verse"), f.Console.TakeSnapshot()
+			randomizeHeadphones(f, random)
+			f.ClaimBus("Drummer", 5)
+
+			f.Recall(id, withClaimedBuses)
+			f.WaitForSync()
+
+			for path, value := range f.Console.TakeSnapshot() {
+				require.Equal(t, expected[path], value, "seed %d, %s", seed, path)
+			}
+		})
+	}
 }
