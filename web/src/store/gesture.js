@@ -6,21 +6,25 @@ import {askConfirmation} from './useNoticeStore';
 import useSessionStore from './useSessionStore';
 
 const SEND_INTERVAL_MS = Math.ceil(1000 / 60);
-/** The console takes 40 messages a second in all, so controls that move together lose nothing. */
+/** The console takes 40 messages a second in all, so simultaneous drags lose nothing. */
 const SHARED_SEND_INTERVAL_MS = 2 * SEND_INTERVAL_MS;
 // A client id outlives a reload, so the ids of one page need their own prefix.
 const GESTURE_ID_PREFIX = Date.now().toString(36);
 let gestureCount = 0;
-let throttledWriteCount = 0;
+/** Holds a gesture's id once for each of its writes that may not be sent again yet. */
+const throttledGestureIds = [];
 
 /** Calls `callback` once a control that has just been sent may be sent again. */
-function scheduleNextSend(callback) {
-  const delayMs =
-    ++throttledWriteCount > 1 ? SHARED_SEND_INTERVAL_MS : SEND_INTERVAL_MS;
-  setTimeout(() => {
-    throttledWriteCount--;
-    callback();
-  }, delayMs);
+function scheduleNextSend(gestureId, callback) {
+  const isShared = throttledGestureIds.some(id => id !== gestureId);
+  throttledGestureIds.push(gestureId);
+  setTimeout(
+    () => {
+      throttledGestureIds.splice(throttledGestureIds.indexOf(gestureId), 1);
+      callback();
+    },
+    isShared ? SHARED_SEND_INTERVAL_MS : SEND_INTERVAL_MS,
+  );
 }
 
 /** Builds the `set` event that writes `value` to `path`. */
@@ -91,7 +95,7 @@ export function beginGesture(toRequest = toSetRequest) {
     }
     write.isUnsent = false;
     write.isThrottled = true;
-    scheduleNextSend(() => {
+    scheduleNextSend(id, () => {
       write.isThrottled = false;
       flush(path);
     });
