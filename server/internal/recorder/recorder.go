@@ -1,5 +1,5 @@
 // Package recorder has the rules for the transport, takes, regions, locators and
-// markers, and guards a take against every change that would spoil it.
+// markers, and guards a take against every change that would alter what it records.
 package recorder
 
 import (

@@ -48,3 +48,14 @@ func TestStopOnThePanelDeletesQueuedCommands(t *testing.T) {
 		assert.Equal(t, "stopped", s.engineer.Get("transport.state"))
 	})
 }
+
+func TestAStopThatNoTimeCodeCanConfirmSurvivesOneLoss(t *testing.T) {
+	runSession(t, options{}, func(t *testing.T, s *session) {
+		s.call("ffwd")
+		s.loseMessages(isMMC, func(index int) bool { return index == 0 })
+		s.call("stop")
+		s.Settle()
+
+		assert.Equal(t, []string{"04", "01"}, s.listCommands())
+	})
+}

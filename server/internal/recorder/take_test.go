@@ -82,7 +82,7 @@ func TestRecordRightAfterStopStartsANewTake(t *testing.T) {
 	})
 }
 
-func TestATakeRefusesWhatWouldSpoilIt(t *testing.T) {
+func TestATakeRefusesTransportTrackAndRegionChanges(t *testing.T) {
 	for _, start := range []string{"record", "play"} {
 		runSession(t, withArmedTrack, func(t *testing.T, s *session) {
 			s.call(start)
@@ -153,7 +153,7 @@ func TestAnIndirectChangeOfAFeedingStripAsksDuringATake(t *testing.T) {
 	})
 }
 
-func TestADirectChangeOfAFeedingStripNeedsNoQuestion(t *testing.T) {
+func TestADirectChangeOfAFeedingStripNeedsNoConfirmation(t *testing.T) {
 	runSession(t, withArmedTrack, func(t *testing.T, s *session) {
 		s.call("record")
 

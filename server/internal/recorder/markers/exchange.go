@@ -14,8 +14,8 @@ const (
 	ownerID = "markers"
 	// firstReplyTimeout allows for a long reply that is ahead on the wire.
 	firstReplyTimeout = 500 * time.Millisecond
-	// quietInterval without a reply means that a command's replies have ended.
-	quietInterval = 300 * time.Millisecond
+	// nextReplyTimeout without a reply means that a command's replies have ended.
+	nextReplyTimeout = 300 * time.Millisecond
 	// exchangeInterval leaves the link an idle slot for its own reads between two exchanges.
 	exchangeInterval = 40 * time.Millisecond
 	echoWindow       = time.Second
@@ -82,8 +82,8 @@ type port struct {
 	active     *exchange
 	startTimer *eventloop.Timer
 	replyTimer *eventloop.Timer
-	// lastStrayAt is when a reply last came that no command was waiting for.
-	lastStrayAt time.Time
+	// lastUnsolicitedAt is when a reply last came that no command was waiting for.
+	lastUnsolicitedAt time.Time
 
 	// isEchoing is set once the console has sent a command back, as it then does arguments and names.
 	isEchoing    bool
@@ -119,7 +119,7 @@ func (p *port) finishExchange() {
 }
 
 func (p *port) startExchange() {
-	if remaining := quietInterval - time.Since(p.lastStrayAt); remaining > 0 {
+	if remaining := nextReplyTimeout - time.Since(p.lastUnsolicitedAt); remaining > 0 {
 		p.startTimer.Reset(remaining)
 		return
 	}
@@ -186,7 +186,7 @@ func (p *port) receiveDataSet(address roland.Address, data []byte) (isConsumed b
 		return false
 	case p.isEchoing && p.consumeEcho(address, data):
 	case p.active == nil || !p.active.isCommandSent:
-		p.handleStrayReply()
+		p.handleUnsolicitedReply()
 	case isNumber:
 		p.active.replies.numbers = append(p.active.replies.numbers, layout.ArgumentEncoding.Decode(data).Raw)
 		p.awaitNextReply()
@@ -197,9 +197,9 @@ func (p *port) receiveDataSet(address roland.Address, data []byte) (isConsumed b
 	return true
 }
 
-// handleStrayReply withholds the command, because another such reply could have passed for the read-back.
-func (p *port) handleStrayReply() {
-	p.lastStrayAt = time.Now()
+// handleUnsolicitedReply withholds the command, because another such reply could have passed for the read-back.
+func (p *port) handleUnsolicitedReply() {
+	p.lastUnsolicitedAt = time.Now()
 	if p.active != nil && p.active.isStarted {
 		p.finishExchange()
 	}
@@ -209,7 +209,7 @@ func (p *port) awaitNextReply() {
 	if p.active.isAnswered() {
 		p.finishExchange()
 	} else {
-		p.replyTimer.Reset(quietInterval)
+		p.replyTimer.Reset(nextReplyTimeout)
 	}
 }
 

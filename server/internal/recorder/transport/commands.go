@@ -96,13 +96,19 @@ func (t *Transport) repeatStop() {
 }
 
 // watchStop runs when a Stop has left. The state stays until time code confirms it, and the guards with it.
+// A transport that moves without time code, as when it winds, gets a second Stop instead.
 func (t *Transport) watchStop() {
-	if !t.silenceTimer.IsActive() {
+	isUnconfirmable := t.state != Stopped && !t.silenceTimer.IsActive()
+	if isUnconfirmable {
 		t.enterState(Stopped)
 	}
-	if t.CheckRemoteControl() == nil {
-		t.isStopping = true
-		t.stopTimer.Reset(haltDelay)
+	if t.CheckRemoteControl() != nil {
+		return
+	}
+	t.isStopping = true
+	t.stopTimer.Reset(haltDelay)
+	if isUnconfirmable {
+		t.repeatStop()
 	}
 }
 
