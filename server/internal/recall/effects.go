@@ -1,7 +1,6 @@
 package recall
 
 import (
-	"fmt"
 	"maps"
 	"slices"
 
@@ -98,7 +97,6 @@ func (p *planner) addChain(steps ...*effectStep) {
 
 func (p *planner) addEffectChange(processor *roland.Processor, change Change) {
 	p.preview.addChange(snapshot.ScopeEffects, change)
-	p.effectReturnIDs = appendUnique(p.effectReturnIDs, fmt.Sprintf("fxReturns.%d", processor.Number))
 }
 
 // listSlotWrites returns the stored parameters that the processor accepts now: none unless it runs the stored algorithm.
@@ -115,15 +113,6 @@ func listSlotWrites(link *console.Link, step effectStep) []console.Write {
 		}
 	}
 	return writes
-}
-
-// checkEffectsDuringTake asks before a recall changes an effect during a take. The recorder's guard does
-// not see an algorithm change, which is no part of the edit.
-func (r *Runner) checkEffectsDuringTake(request *hub.Request, planned plan) error {
-	if len(planned.effectReturnIDs) == 0 || request.IsConfirmed || !r.recorder.IsTakeRunning() {
-		return nil
-	}
-	return hub.NewConfirmationError("takeInProgress").With("channelIds", planned.effectReturnIDs).With("count", len(planned.effectReturnIDs))
 }
 
 // runChain starts no step once the run has ended. A step that has started is finished even after a cancel, so that

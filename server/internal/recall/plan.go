@@ -15,9 +15,7 @@ type plan struct {
 	values map[string]json.RawMessage
 	// effectChains run side by side, each one step after the other.
 	effectChains [][]effectStep
-	// effectReturnIDs lists the return channels of the effects that change.
-	effectReturnIDs []string
-	preview         Preview
+	preview      Preview
 }
 
 // planner builds one plan.

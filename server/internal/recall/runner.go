@@ -55,7 +55,8 @@ func (r *Runner) Preview(target Target, options Options) (Preview, error) {
 	return planned.preview, err
 }
 
-// Start applies the target and queues its writes. It takes over from a recall that is still running.
+// Start applies the target and queues its writes. It takes over from a recall that is still running,
+// and is refused during a take.
 func (r *Runner) Start(request *hub.Request, target Target, options Options) (Preview, error) {
 	return r.start(request, target, options, nil)
 }
@@ -91,10 +92,10 @@ func (r *Runner) Undo(request *hub.Request) error {
 }
 
 func (r *Runner) start(request *hub.Request, target Target, options Options, undone *run) (Preview, error) {
-	planned, err := r.buildPlan(target, options, undone)
-	if err == nil {
-		err = r.checkEffectsDuringTake(request, planned)
+	if err := r.recorder.CheckNoTake(); err != nil {
+		return Preview{}, err
 	}
+	planned, err := r.buildPlan(target, options, undone)
 	if err != nil {
 		return Preview{}, err
 	}
