@@ -38,3 +38,15 @@ func TestUndoNeverExceedsTheGainLimitOfAColleaguesAutoGain(t *testing.T) {
 		assert.Equal(t, 3.0, f.engineer.Get("inputs.1.dyn.comp.gainDb"))
 	})
 }
+
+func TestUndoNeverTurnsAutoGainOnAboveItsGainLimit(t *testing.T) {
+	runBridge(t, func(t *testing.T, f *fixture) {
+		f.engineer.Set("inputs.1.dyn.comp.autoGain", true)
+		f.engineer.Set("inputs.1.dyn.comp.autoGain", false)
+		f.Settle()
+		f.Console.MovePanel("inputs.1.dyn.comp.gainDb", 200)
+		f.Settle()
+		f.engineer.Request("history", undo)
+		assert.Equal(t, false, f.engineer.Get("inputs.1.dyn.comp.autoGain"))
+	})
+}

@@ -1,6 +1,8 @@
 package history
 
 import (
+	"strings"
+
 	"longthrow/server/internal/hub"
 	"longthrow/server/internal/mixer"
 )
@@ -11,7 +13,7 @@ type ownership struct {
 }
 
 // owners knows who changed each control last. A recorded change may be reverted only
-// during the ownership in which it was made. A held value shares the ownership of its parameter.
+// during the ownership in which it was made.
 type owners struct {
 	ownerships map[string]*ownership
 	// unclaimedCounts holds, by path, the changes of the current task that no edit has claimed.
@@ -23,7 +25,7 @@ func newOwners() *owners {
 }
 
 func (o *owners) getOwnership(path string) *ownership {
-	return o.ownerships[mixer.GetControlPath(path)]
+	return o.ownerships[getOwnedPath(path)]
 }
 
 // countChange notes a change, whose edit, if it has one, is reported later in the same task.
@@ -58,10 +60,16 @@ func (o *owners) releaseUnclaimed() {
 }
 
 func (o *owners) assignControl(path, sessionID string) {
-	controlPath := mixer.GetControlPath(path)
+	controlPath := getOwnedPath(path)
 	if sessionID == "" {
 		delete(o.ownerships, controlPath)
 	} else if current := o.ownerships[controlPath]; current == nil || current.sessionID != sessionID {
 		o.ownerships[controlPath] = &ownership{sessionID}
 	}
+}
+
+// getOwnedPath returns the path whose ownership path shares. A held value shares that
+// of its parameter, and auto gain that of the compressor gain whose range it limits.
+func getOwnedPath(path string) string {
+	return strings.Replace(mixer.GetControlPath(path), "dyn.comp.autoGain", "dyn.comp.gainDb", 1)
 }

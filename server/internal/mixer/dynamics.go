@@ -68,10 +68,9 @@ func setAutoGain(d *draft, c channel, set hub.Set) error {
 	return d.writeView(set.Path, set.Value)
 }
 
-// limitCompressorGain also writes a gain within the limit, so that no other engineer's undo can raise it beyond.
 func (d *draft) limitCompressorGain(gain *roland.Parameter) {
-	if raw, isKnown := d.getRaw(gain); isKnown {
-		d.writeRaw(gain, min(raw, maxGainWithAutoGain))
+	if raw, _ := d.getRaw(gain); raw > maxGainWithAutoGain {
+		d.writeRaw(gain, maxGainWithAutoGain)
 	}
 }
 
