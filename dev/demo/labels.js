@@ -12,8 +12,10 @@ const {
 const APPLIED_FILE_NAME = 'demo-applied';
 const EFFECTS_MUTE_GROUP = 2;
 
-/** Returns `[id, fields]` for everything that the demo names or groups. */
-function listLabels() {
+/** Returns `[id, fields]` for everything that the demo names or groups on a console with `busCount` AUX buses. */
+function listLabels(busCount) {
+  // A console with few buses keeps them for headphones.
+  const busEffects = busCount > EFFECTS.length ? EFFECTS : [];
   const effectLabel = ({name}) => ({name, colour: EFFECT_COLOUR});
   return [
     ...DCAS.map((dca, index) => [`dcas.${index + 1}`, dca]),
@@ -25,12 +27,13 @@ function listLabels() {
       [`inputs.${index + 1}`, {name, colour, dcaIds, muteGroupIds}],
       [`tracks.${index + 1}`, {name, colour}],
     ]),
-    ...EFFECTS.flatMap((effect, index) => [
-      [`aux.${index + 1}`, effectLabel(effect)],
-      [
-        `fxReturns.${index + 1}`,
-        {...effectLabel(effect), muteGroupIds: [EFFECTS_MUTE_GROUP]},
-      ],
+    ...busEffects.map((effect, index) => [
+      `aux.${index + 1}`,
+      effectLabel(effect),
+    ]),
+    ...EFFECTS.map((effect, index) => [
+      `fxReturns.${index + 1}`,
+      {...effectLabel(effect), muteGroupIds: [EFFECTS_MUTE_GROUP]},
     ]),
     ...HEADPHONE_BUSES.map(({number, name, colour}) => [
       `aux.${number}`,
@@ -52,7 +55,7 @@ async function applyDemoLabels(bridge) {
   }
   const client = await bridge.connectClient();
   await client.waitForConsoleState('connected');
-  const values = listLabels()
+  const values = listLabels(client.state.profile.sections.aux)
     .flatMap(([id, fields]) =>
       Object.entries(fields).map(([field, value]) => [`${id}.${field}`, value]),
     )

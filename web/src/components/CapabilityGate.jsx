@@ -6,9 +6,15 @@ import EmptyState from './EmptyState';
 
 /**
  * Shows `children` if the console has `capability`. Otherwise it says that no
- * console is known yet, or that this one lacks `feature` (as in "its effects").
+ * console is known yet, or that this one lacks `feature` (as in "its effects"),
+ * above an optional `action`.
  */
-export default function CapabilityGate({capability, feature, children}) {
+export default function CapabilityGate({
+  capability,
+  feature,
+  action,
+  children,
+}) {
   const {t} = useTranslation();
   const profile = useProfile();
 
@@ -26,8 +32,12 @@ export default function CapabilityGate({capability, feature, children}) {
       <EmptyState
         icon={blockIcon}
         title={t('states.unsupportedTitle')}
-        message={t('states.unsupportedMessage', {model: profile.name, feature})}
-      />
+        message={t('states.unsupportedMessage', {
+          model: profile.name,
+          feature,
+        })}>
+        {action}
+      </EmptyState>
     );
   }
   return children;

@@ -83,3 +83,15 @@
     flex-grow: 1;
   }
 }
+
+/* A small landscape phone needs the header for its tabs. */
+@media (min-width: 600px) and (max-width: 799px) and (orientation: landscape) {
+  .status {
+    flex: 1 0 auto;
+    margin-left: 0;
+  }
+
+  .toolbar [role='tab'] {
+    padding: 0 6px;
+  }
+}

@@ -6,7 +6,7 @@
   min-height: 0;
 }
 
-@media (min-width: 740px) and (max-height: 559px) {
+@media (min-width: 640px) and (max-height: 559px) {
   .recorder {
     grid-template: minmax(0, 1fr) / minmax(0, 1fr) 304px;
     gap: 6px;

@@ -3,6 +3,7 @@ import helpIcon from '@material-design-icons/svg/filled/help_outline.svg?raw';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import EmptyState from '../../components/EmptyState';
+import useView from '../../hooks/useView';
 import {channelColors} from '../../utils/theme';
 import BlockCard from './BlockCard';
 import {groupIntoBlocks} from './effectBlocks';
@@ -29,6 +30,8 @@ export default function ProcessorPage({number, catalog}) {
     () => groupIntoBlocks(algorithm?.parameters ?? []),
     [algorithm],
   );
+  // The console may not report a patch change on its panel, so the bridge keeps reading this one.
+  useView('', [`effects.${number}`, `effects.${number}.params`]);
 
   if (processor.isDisabled) {
     return (

@@ -42,3 +42,10 @@
   left: 4px;
   height: 3px;
 }
+
+/* A small landscape phone needs the header for its tabs. */
+@media (min-width: 600px) and (max-width: 799px) and (orientation: landscape) {
+  .names {
+    display: none;
+  }
+}

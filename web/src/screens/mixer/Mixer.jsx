@@ -1,3 +1,5 @@
+import {Link} from 'wouter';
+import Button from '../../components/Button';
 import CapabilityGate from '../../components/CapabilityGate';
 import ScreenFrame from '../../components/ScreenFrame';
 import {useCapability} from '../../hooks/useProfile';
@@ -11,7 +13,15 @@ export default function Mixer() {
   }
   return (
     <ScreenFrame title={t('title')}>
-      <CapabilityGate capability="mixer" feature={t('feature')} />
+      <CapabilityGate
+        capability="mixer"
+        feature={t('feature')}
+        action={
+          <Button as={Link} href="/daw" isPill variant="primary">
+            {t('openDaw')}
+          </Button>
+        }
+      />
     </ScreenFrame>
   );
 }

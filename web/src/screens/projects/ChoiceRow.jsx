@@ -4,6 +4,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import IconButton from '../../components/IconButton';
 import Switch from '../../components/Switch';
+import ValueChange from '../../components/ValueChange';
 import describeChange from './describeChange';
 import styles from './ChoiceRow.module.css';
 import shared from './Projects.module.css';
@@ -25,9 +26,7 @@ export default function ChoiceRow({
     return (
       <li key={change.path} className={styles.change}>
         <span>{name}</span>
-        <span className={styles.values}>
-          {from} {t('recall.to')} <strong>{to}</strong>
-        </span>
+        <ValueChange from={from} to={to} />
       </li>
     );
   }

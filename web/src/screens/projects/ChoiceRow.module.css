@@ -27,15 +27,10 @@
 .change {
   display: flex;
   flex-wrap: wrap;
+  justify-content: space-between;
   padding: 3px 0;
 }
 
-.values {
-  margin-left: auto;
-  padding-left: 12px;
-  color: var(--color-secondary-text);
-}
-
-.values strong {
-  color: var(--color-text);
+.change > :first-child {
+  margin-right: 12px;
 }

@@ -30,3 +30,10 @@
   background: var(--color-recess);
   font-weight: 700;
 }
+
+@media (max-width: 389px) {
+  .actions > button {
+    padding: 0 6px;
+    font-size: 0.8125rem;
+  }
+}

@@ -1,7 +1,6 @@
-import arrowIcon from '@material-design-icons/svg/filled/arrow_forward.svg?raw';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import Icon from '../../components/Icon';
+import ValueChange from '../../components/ValueChange';
 import {describeChange} from './describeNode';
 import styles from './Sheets.module.css';
 
@@ -15,14 +14,9 @@ function ChangeList({title, changes}) {
       <li key={change.path}>
         <span>{subject}</span>
         {change.reason ? (
-          <span className={styles.values}>{t(`skipped.${change.reason}`)}</span>
+          <span className={styles.reason}>{t(`skipped.${change.reason}`)}</span>
         ) : (
-          <span className={styles.values}>
-            {from}
-            <Icon svg={arrowIcon} size={14} className={styles.arrow} />
-            <span className="visually-hidden"> {t('changes.becomes')} </span>
-            <strong>{to}</strong>
-          </span>
+          <ValueChange from={from} to={to} />
         )}
       </li>
     );

@@ -90,16 +90,6 @@
   margin-right: 12px;
 }
 
-.values {
-  display: flex;
-  align-items: center;
+.reason {
   color: var(--color-secondary-text);
-}
-
-.values > strong {
-  color: var(--color-accent);
-}
-
-.arrow {
-  margin: 0 6px;
 }

@@ -78,7 +78,7 @@
 }
 
 /* The filter takes a row of its own, above the four bands. */
-@media (min-width: 760px) and (max-width: 1099px) and (min-height: 560px) {
+@media (min-width: 760px) and (max-width: 999px) and (min-height: 560px) {
   .bands {
     grid-template-columns: repeat(4, minmax(0, 1fr));
   }
@@ -95,7 +95,9 @@
     padding-top: 10px;
     column-gap: 32px;
   }
+}
 
+@media (min-width: 760px) and (max-width: 1099px) and (min-height: 560px) {
   .bandType {
     display: none;
   }

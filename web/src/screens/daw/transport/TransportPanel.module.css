@@ -3,8 +3,8 @@
   --button-height: 64px;
   display: grid;
   grid-template:
-    'display buttons jog' 1fr
-    'display modes jog' 1fr / minmax(270px, 1fr) minmax(0, 490px) minmax(
+    'display buttons jog' 80px
+    'display modes jog' 50px / minmax(270px, 1fr) minmax(0, 490px) minmax(
       var(--jog-size),
       0.7fr
     );
@@ -82,13 +82,7 @@
   align-self: start;
 }
 
-@media (min-width: 1000px) {
-  .panel {
-    grid-template-rows: 80px 50px;
-  }
-}
-
-@media (max-width: 1099px) {
+@media (max-width: 999px) {
   .panel {
     --jog-size: 120px;
     grid-template:
@@ -129,7 +123,7 @@
   }
 }
 
-@media (min-width: 740px) and (max-height: 559px) {
+@media (min-width: 640px) and (max-height: 559px) {
   .panel {
     --jog-size: 92px;
     --button-height: 64px;
