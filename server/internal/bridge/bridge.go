@@ -45,15 +45,16 @@ func New(ctx context.Context, options Options) (*Bridge, error) {
 	}
 	trackstatus.Register(h)
 	meter.Register(h)
-	features := project.Features{Recorder: recorder.New(h), Mixer: mixer.New(h), Effects: effect.New(h)}
+	recorderService, mixerService, effects := recorder.New(h), mixer.New(h), effect.New(h)
 	history.New(h)
-	if features.Monitors, err = monitor.New(ctx, h, options.Store, features.Mixer); err != nil {
+	monitors, err := monitor.New(ctx, h, options.Store, mixerService)
+	if err != nil {
 		return nil, err
 	}
-	if features.Routing, err = routing.New(ctx, h, options.Store, features.Monitors); err != nil {
+	if _, err := routing.New(ctx, h, options.Store, monitors); err != nil {
 		return nil, err
 	}
-	projects, err := project.New(ctx, h, options.Store, features)
+	projects, err := project.New(ctx, h, options.Store, project.Features{Effects: effects, Recorder: recorderService, Monitors: monitors})
 	if err != nil {
 		return nil, err
 	}

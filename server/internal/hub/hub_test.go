@@ -1,6 +1,7 @@
 package hub_test
 
 import (
+	"strings"
 	"testing"
 	"time"
 
@@ -88,6 +89,7 @@ func TestBadSetIsRefusedAndChangesNothing(t *testing.T) {
 			{bridgetest.Payload{"path": "inputs.1.mute", "v": 1}, "invalid_request"},
 			{bridgetest.Payload{"path": "inputs.1.fader"}, "invalid_request"},
 			{bridgetest.Payload{"path": 7, "v": 1}, "invalid_request"},
+			{bridgetest.Payload{"path": "inputs.1.fader", "v": 1, "gesture": strings.Repeat("x", 65)}, "limit_reached"},
 			{[]int{1}, "invalid_request"},
 			{bridgetest.Payload{"path": "settings.sysExReceive", "v": "Off"}, "forbidden"},
 			{bridgetest.Payload{"path": "song.name", "v": "Other"}, "forbidden"},

@@ -7,6 +7,9 @@ import (
 	"runtime/debug"
 )
 
+// maxGestureLength bounds what the undo history keeps of a client's gesture ids.
+const maxGestureLength = 64
+
 // Request is one event from a client.
 type Request struct {
 	Client *Client
@@ -76,6 +79,8 @@ func (h *Hub) dispatch(request *Request, payload json.RawMessage) {
 		request.Respond(nil, NewError(CodeForbidden, "role %q may not send event %.40q, action %.40q", role, request.Event, request.Action))
 	case err != nil:
 		request.Respond(nil, NewError(CodeInvalidRequest, "decode payload: %v", err))
+	case len(request.Gesture) > maxGestureLength:
+		request.Respond(nil, NewLimitError("gestureLength", maxGestureLength))
 	case !exists:
 		request.Respond(nil, NewError(CodeInvalidRequest, "event %.40q has no action %.40q", request.Event, request.Action))
 	default:

@@ -9,11 +9,9 @@ import (
 	"longthrow/server/internal/effect"
 	"longthrow/server/internal/eventloop"
 	"longthrow/server/internal/hub"
-	"longthrow/server/internal/mixer"
 	"longthrow/server/internal/monitor"
 	"longthrow/server/internal/recall"
 	"longthrow/server/internal/recorder"
-	"longthrow/server/internal/routing"
 	"longthrow/server/internal/scene"
 	"longthrow/server/internal/snapshot"
 )
@@ -22,11 +20,9 @@ const eventName = "project"
 
 // Features are those whose state a project holds.
 type Features struct {
-	Mixer    *mixer.Service
 	Effects  *effect.Service
 	Recorder *recorder.Service
 	Monitors *monitor.Service
-	Routing  *routing.Service
 }
 
 // Service is the feature's state on the event loop.
