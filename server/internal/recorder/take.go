@@ -84,14 +84,11 @@ func (s *Service) listChannelIDs(section string) []string {
 	return channelIDs
 }
 
-// guardTake refuses a scene recall and what would change a running take's tracks, region or routing.
+// guardTake refuses what would change a running take's tracks, region or routing.
 // It asks before a group, paste or undo changes the sound that is being recorded.
 func (s *Service) guardTake(request *hub.Request, edit hub.Edit) error {
 	if !s.IsTakeRunning() {
 		return nil
-	}
-	if isRecall := edit.Class == console.ClassBulk && edit.IsIndirect; isRecall {
-		return s.CheckNoTake()
 	}
 	var reachedIDs []string
 	for _, write := range edit.Writes {
