@@ -23,30 +23,6 @@
   gap: 6px;
 }
 
-.source {
-  min-height: 48px;
-  padding: 4px 8px 4px 12px;
-  border-radius: var(--radius);
-  background: linear-gradient(var(--node-colour), var(--node-colour)) left / 3px
-    26px no-repeat var(--color-control);
-  font-size: 0.875rem;
-  text-align: left;
-}
-
-.source:active {
-  filter: brightness(1.3);
-}
-
-.source > * {
-  display: block;
-}
-
-.source > span {
-  color: var(--color-secondary-text);
-  font-size: 0.75rem;
-}
-
-.source[aria-pressed='true'],
 .modes > .mode[aria-pressed='true'] {
   background: var(--color-accent);
   color: var(--color-text-on-accent);

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import Chip from '../../components/Chip';
 import useProfile from '../../hooks/useProfile';
 import BottomSheet from '../../modals/BottomSheet';
 import {getValue} from '../../store/pathStore';
@@ -27,20 +28,18 @@ export default function SourceSheet({graph, nodeId, sources, onClose}) {
     const isOnAnotherTrack =
       source.path.endsWith('.recordTrack') && ![OFF, nodeId].includes(current);
     return (
-      <button
+      <Chip
         key={source.sourceId}
-        type="button"
-        aria-pressed={current === source.value}
-        className={styles.source}
-        style={{'--node-colour': colour}}
-        onClick={() => toggleSource(source)}>
-        <strong className="truncate">{name}</strong>
-        {isOnAnotherTrack && graph.nodes[current] && (
-          <span className="truncate">
-            {t('sources.movesFrom', {name: graph.nodes[current].name})}
-          </span>
-        )}
-      </button>
+        title={name}
+        detail={
+          isOnAnotherTrack &&
+          graph.nodes[current] &&
+          t('sources.movesFrom', {name: graph.nodes[current].name})
+        }
+        colour={colour}
+        isPressed={current === source.value}
+        onClick={() => toggleSource(source)}
+      />
     );
   }
 
