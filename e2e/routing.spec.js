@@ -123,6 +123,16 @@ test('a phone patches from the list of sources', async ({
   await expectConsoleValue(simulator, PHONES_1, RAW_AUX_5_6);
 });
 
+test('patching a jack names both inputs of its pair', async ({
+  openEngineer,
+}) => {
+  const page = await openEngineer({path: '/routing'});
+  await getNode(page, 'inputs.2').click();
+  await getOffers(page).first().click();
+
+  await expect(page.getByText('now feeds Input 1 and Input 2.')).toBeVisible();
+});
+
 test('inserting an effect that is in use moves it after a question', async ({
   openEngineer,
   simulator,

@@ -12,3 +12,10 @@
   margin: 0 auto;
   pointer-events: none;
 }
+
+/* Above the tabs, where a tap meant for a tab cannot land on the toast's Undo. */
+@media (max-width: 599px) {
+  .toasts {
+    bottom: calc(56px + env(safe-area-inset-bottom));
+  }
+}
