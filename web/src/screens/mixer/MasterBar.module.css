@@ -5,10 +5,9 @@
 .level {
   display: grid;
   flex: 1;
-  grid-template: 'name slider value meter' var(--touch-size) / minmax(
-      58px,
-      auto
-    ) minmax(var(--touch-size), 1fr) var(--touch-size) auto;
+  grid-template:
+    'name slider value meter' var(--touch-size) / minmax(58px, auto)
+    minmax(var(--touch-size), 1fr) var(--touch-size) auto;
   min-width: 0;
   border-radius: var(--radius);
   background: var(--strip-background);
