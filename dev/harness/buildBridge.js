@@ -11,7 +11,9 @@ module.exports = function buildBridge() {
   if (process.env.LONGTHROW_SKIP_BUILD) {
     return;
   }
-  const options = {cwd: projectDirectory, stdio: 'inherit'};
+  // As in the phone's build, whatever the test runner has set.
+  const env = {...process.env, NODE_ENV: 'production', CGO_ENABLED: '0'};
+  const options = {cwd: projectDirectory, stdio: 'inherit', env};
   execFileSync(
     'npm',
     ['run', '--silent', 'build:web', '--', '--', '--logLevel', 'warn'],
@@ -29,7 +31,6 @@ module.exports = function buildBridge() {
       '../build/',
       './cmd/longthrow-server',
     ],
-    // As in the phone's build, so that tests and benchmarks run the same code.
-    {...options, env: {...process.env, CGO_ENABLED: '0'}},
+    options,
   );
 };

@@ -3,6 +3,7 @@ import useRangeInput from '../hooks/useRangeInput';
 import {getValue, subscribeToPath} from '../store/pathStore';
 import classNames from '../utils/classNames';
 import {formatDb, UNKNOWN_TEXT} from '../utils/format';
+import Deferred from './Deferred';
 import styles from './Fader.module.css';
 import FaderScale from './FaderScale';
 
@@ -55,7 +56,9 @@ export default function Fader({
           control.value === undefined && styles.unknown,
         )}>
         <div ref={travelRef} className={styles.travel}>
-          <FaderScale scale={scale} />
+          <Deferred>
+            <FaderScale scale={scale} />
+          </Deferred>
           <div className={styles.slot} />
           <div className={styles.fill} />
           <div ref={carriageRef} className={styles.carriage}>

@@ -1,7 +1,7 @@
 // The bridge's state: thousands of flat paths, each with its own listeners, so
 // that a patch costs only as much as the paths that it holds.
 
-let remoteValues = new Map();
+let remoteValues = {};
 /** path -> `{value, owner}`: what a control shows while a gesture holds it. */
 const localValues = new Map();
 const listenersByPath = new Map();
@@ -14,7 +14,7 @@ function notifyPath(path) {
 export function getValue(path) {
   return localValues.has(path)
     ? localValues.get(path).value
-    : remoteValues.get(path);
+    : remoteValues[path];
 }
 
 /** Calls `listener` whenever `path` may have changed. Returns the unsubscribe function. */
@@ -29,17 +29,15 @@ export function subscribeToPath(path, listener) {
 }
 
 /** Applies a `state` event: a snapshot replaces every value, a patch only its own. */
-export function applyState({isSnapshot, values, removed}) {
+export function applyState({isSnapshot, values = {}, removed = []}) {
   if (isSnapshot) {
-    remoteValues = new Map();
+    remoteValues = values;
+    [...listenersByPath.keys()].forEach(notifyPath);
+    return;
   }
-  removed?.forEach(path => remoteValues.delete(path));
-  const paths = Object.keys(values ?? {});
-  paths.forEach(path => remoteValues.set(path, values[path]));
-  const changedPaths = isSnapshot
-    ? [...listenersByPath.keys()]
-    : paths.concat(removed ?? []);
-  changedPaths.forEach(notifyPath);
+  removed.forEach(path => delete remoteValues[path]);
+  Object.assign(remoteValues, values);
+  [...Object.keys(values), ...removed].forEach(notifyPath);
 }
 
 /** Shows `value` for `path` in place of the bridge's, until `owner` releases it. */

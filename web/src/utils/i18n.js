@@ -8,6 +8,8 @@ i18next.use(initReactI18next).init({
   lng: LANGUAGE,
   defaultNS: 'common',
   fallbackNS: 'common',
+  // Stating the separator spares each lookup a check for natural-language keys.
+  keySeparator: '.',
   resources: {[LANGUAGE]: {common}},
   // React escapes text itself.
   interpolation: {escapeValue: false},
