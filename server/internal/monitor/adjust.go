@@ -31,10 +31,10 @@ func (s *Service) handleAdjust(request *hub.Request, payload adjustPayload) (any
 	}
 	balance := busClaim.Balance.clone()
 	if payload.MeLevel != nil {
-		balance.MeLevel = roundWithin(*payload.MeLevel, 0, maxLevel)
+		balance.MeLevel = roland.RoundWithin(*payload.MeLevel, 0, maxLevel)
 	}
 	if payload.BandLevel != nil {
-		balance.BandLevel = roundWithin(*payload.BandLevel, 0, maxLevel)
+		balance.BandLevel = roland.RoundWithin(*payload.BandLevel, 0, maxLevel)
 	}
 	if err := s.checkMixChannels(busClaim, slices.Collect(maps.Keys(payload.Trims))); err != nil {
 		return nil, err
@@ -43,7 +43,7 @@ func (s *Service) handleAdjust(request *hub.Request, payload adjustPayload) (any
 		if _, isKnown := balance.Sources[channelID]; !isKnown {
 			return nil, hub.NewError(codeSendUnknown, "trims: the send of %s is unknown", channelID).With("channelId", channelID)
 		}
-		balance.setTrim(channelID, roundWithin(trim, -maxTrim, maxTrim))
+		balance.setTrim(channelID, roland.RoundWithin(trim, -maxTrim, maxTrim))
 	}
 	return nil, s.applyBalance(busClaim, balance, mixChange{})
 }

@@ -178,8 +178,3 @@ func checkChannelIDs(channelIDs []string) error {
 func clamp(value, minimum, maximum int) int {
 	return min(max(value, minimum), maximum)
 }
-
-// roundWithin converts a client's number, which may be fractional or far out of range.
-func roundWithin(value float64, minimum, maximum int) int {
-	return int(math.Round(min(max(value, float64(minimum)), float64(maximum))))
-}

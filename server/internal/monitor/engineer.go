@@ -88,7 +88,7 @@ func (s *Service) handleConfigure(request *hub.Request, payload configurePayload
 		settings.IsLocked = *payload.IsLocked
 	}
 	if payload.MaxSend != nil {
-		settings.MaxSend = roundWithin(*payload.MaxSend, 0, roland.MaxStep)
+		settings.MaxSend = roland.RoundWithin(*payload.MaxSend, 0, roland.MaxStep)
 		if err := s.lowerSendsTo(buses, roland.ConvertStepToLevel(settings.MaxSend)); err != nil {
 			return err
 		}

@@ -36,10 +36,11 @@ func ConvertLevelToDb(level int) float64 {
 
 // ConvertDbToLevel returns the nearest level, clamped to the range from silence to +6 dB.
 func ConvertDbToLevel(decibels float64) int {
-	return roundWithin(decibels*10, SilentLevel, MaxLevel)
+	return RoundWithin(decibels*10, SilentLevel, MaxLevel)
 }
 
-func roundWithin(value float64, minimum, maximum int) int {
+// RoundWithin converts a client's number, which may be fractional or far out of range.
+func RoundWithin(value float64, minimum, maximum int) int {
 	return int(math.Round(min(max(value, float64(minimum)), float64(maximum))))
 }
 

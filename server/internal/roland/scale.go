@@ -102,12 +102,12 @@ func (s *Scale) ConvertFromView(view any) (Value, error) {
 	case float64:
 		switch s.Kind {
 		case KindLevel:
-			return Value{Raw: ConvertStepToLevel(roundWithin(typed, 0, MaxStep))}, nil
+			return Value{Raw: ConvertStepToLevel(RoundWithin(typed, 0, MaxStep))}, nil
 		case KindTable:
 			raw := s.Table.FirstRaw + findNearestIndex(s.Table.Values, typed)
 			return Value{Raw: min(max(raw, s.MinRaw), s.MaxRaw)}, nil
 		case KindNumber, KindTime:
-			return Value{Raw: roundWithin((typed-s.Offset)/s.Factor, s.MinRaw, s.MaxRaw)}, nil
+			return Value{Raw: RoundWithin((typed-s.Offset)/s.Factor, s.MinRaw, s.MaxRaw)}, nil
 		}
 	}
 	return Value{}, fmt.Errorf("value %.40q is not valid for a %s parameter", fmt.Sprint(view), s.Kind)
